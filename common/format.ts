@@ -1,0 +1,76 @@
+/** Display formatting for the app and the web pages. Uses only `Intl.DateTimeFormat.format`. */
+
+/** An ISO 8601 string with an offset, epoch milliseconds or a `Date`. */
+export type Instant = string | number | Date;
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+const DATE_TIME_STYLES = {
+  time: { hour: '2-digit', minute: '2-digit' },
+  numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateTimeStyle = keyof typeof DATE_TIME_STYLES;
+export type DateStyle = Exclude<DateTimeStyle, 'time'>;
+
+// Constructing a DateTimeFormat costs far more than calling it, and lists format once per row.
+const formatterCache = new Map<string, Intl.DateTimeFormat>();
+
+function formatInstant(
+  instant: Instant,
+  timeZone: string,
+  locale: string,
+  style: DateTimeStyle,
+): string {
+  const cacheKey = `${timeZone} ${locale} ${style}`;
+  let formatter = formatterCache.get(cacheKey);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat(locale, { ...DATE_TIME_STYLES[style], timeZone });
+    formatterCache.set(cacheKey, formatter);
+  }
+  return formatter.format(new Date(instant));
+}
+
+/** Returns "HH:mm" on the 24-hour clock, which opening hours use in every language. */
+export function formatTime(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, timeZone, 'pt-BR', 'time');
+}
+
+/** Returns the date of `instant` in `timeZone`, such as "segunda-feira, 11 de janeiro". */
+export function formatDate(
+  instant: Instant,
+  timeZone: string,
+  locale: string,
+  style: DateStyle = 'long',
+): string {
+  return formatInstant(instant, timeZone, locale, style);
+}
+
+/** Formats a calendar date given as "YYYY-MM-DD", which belongs to no time zone. */
+export function formatIsoDate(isoDate: string, locale: string, style: DateStyle = 'long'): string {
+  return formatInstant(`${isoDate}T12:00:00Z`, 'UTC', locale, style);
+}
+
+/** Returns the calendar date of `instant` in `timeZone` as "YYYY-MM-DD". */
+export function getIsoDate(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, timeZone, 'pt-BR', 'numeric').split('/').reverse().join('-');
+}
+
+/** Returns the calendar days from `now` to `instant` in `timeZone`: 0 is today, 1 is tomorrow. */
+export function getDayOffset(instant: Instant, now: Instant, timeZone: string): number {
+  const start = Date.parse(getIsoDate(now, timeZone));
+  return (Date.parse(getIsoDate(instant, timeZone)) - start) / MILLISECONDS_PER_DAY;
+}
+
+/** Formats a normalized number of 10 or 11 digits as "(11) 91234-5678". Returns other text as is. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^(\d{2})(\d{4,5})(\d{4})$/, '($1) $2-$3');
+}
+
+/** Returns the minutes of a wait estimate without a unit: "25–35", or "5" for equal bounds. */
+export function formatWaitRange(estimate: { minMinutes: number; maxMinutes: number }): string {
+  const { minMinutes, maxMinutes } = estimate;
+  return minMinutes === maxMinutes ? `${maxMinutes}` : `${minMinutes}–${maxMinutes}`;
+}
