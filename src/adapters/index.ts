@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+
+import type { Adapters } from './types';
+
+export type * from './types';
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) {
+    throw new Error('useAdapters requires an AdaptersContext provider above the component.');
+  }
+  return adapters;
+}
