@@ -1,4 +1,4 @@
-/** Synthesizes assets/sounds/*.wav as 16-bit mono PCM. */
+/** Synthesizes the announcement sounds as 16-bit mono PCM WAV files. */
 import { writeFileSync } from 'node:fs';
 
 interface Note {
@@ -12,6 +12,7 @@ interface Chime {
   durationSeconds: number;
 }
 
+const OUTPUT_DIRECTORIES = ['sounds', '../android/app/src/main/res/raw'];
 const SAMPLE_RATE_HZ = 22_050;
 const BYTES_PER_SAMPLE = 2;
 const PEAK_AMPLITUDE = 0.9 * 0x7fff;
@@ -81,6 +82,8 @@ function encodeWav(samples: Int16Array): Buffer {
 }
 
 for (const [soundName, chime] of Object.entries(CHIMES)) {
-  const outputUrl = new URL(`sounds/${soundName}.wav`, import.meta.url);
-  writeFileSync(outputUrl, encodeWav(synthesizeChime(chime)));
+  const content = encodeWav(synthesizeChime(chime));
+  for (const outputDirectory of OUTPUT_DIRECTORIES) {
+    writeFileSync(new URL(`${outputDirectory}/${soundName}.wav`, import.meta.url), content);
+  }
 }

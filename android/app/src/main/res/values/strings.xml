@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Chamae</string>
+    <string name="app_name">Chamaê</string>
 </resources>
