@@ -34,8 +34,8 @@ test('heartbeats keep a connection open', () => {
   const { connections } = connectStream();
 
   for (let index = 0; index < 5; index += 1) {
-    jest.advanceTimersByTime(15_000);
     connections[0].onEvent('heartbeat', '{}');
+    jest.advanceTimersByTime(15_000);
   }
 
   expect(connections).toHaveLength(1);
@@ -50,6 +50,14 @@ test('a connection that misses two heartbeats is replaced', () => {
   expect(connections[0].close).toHaveBeenCalledTimes(1);
   expect(connections).toHaveLength(2);
   expect(statuses).toEqual(['open', 'disconnected']);
+});
+
+test('a connection that never answers is reported within 8 seconds', () => {
+  const { statuses } = connectStream();
+
+  jest.advanceTimersByTime(8_000);
+
+  expect(statuses).toEqual(['disconnected']);
 });
 
 test('events of a replaced connection are ignored', () => {

@@ -1,6 +1,8 @@
 const HEARTBEAT_INTERVAL_MS = 15_000;
 /** Two missed heartbeats, plus a margin for latency. */
 export const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 2_000;
+/** The server sends a snapshot as soon as a stream opens. */
+const FIRST_EVENT_TIMEOUT_MS = 8_000;
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 30_000;
 
@@ -87,7 +89,7 @@ export function createStreamController<Snapshot>(
   function connect(): void {
     stop();
     const ownId = connectionId;
-    restartTimer(() => handleClose(), SILENCE_TIMEOUT_MS);
+    restartTimer(() => handleClose(), FIRST_EVENT_TIMEOUT_MS);
     closeConnection = options.transport({
       onEvent: (eventName, data) => ownId === connectionId && handleEvent(eventName, data),
       onClose: (httpStatus) => ownId === connectionId && handleClose(httpStatus),

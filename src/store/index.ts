@@ -1,41 +1,99 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
-import { createMigrate, persistReducer, persistStore } from 'redux-persist';
+import { persistReducer, persistStore } from 'redux-persist';
 
 import type { SecureStorage } from '../adapters/types';
+import { baseApi } from '../api/baseApi';
+import { createApiClient } from '../api/client';
 import { authSlice } from '../features/auth/authSlice';
+import { connectionSlice } from '../features/connection/connectionSlice';
+import { outboxSlice } from '../features/outbox/outboxSlice';
+import { listenForReplay } from '../features/outbox/replay';
 import { preferencesSlice } from '../features/preferences';
+import { buildPersistOptions, CACHE_STORAGE_KEY, cacheTransform } from './persistence';
+import type { ThunkExtra } from './thunkExtra';
+
+const CACHE_WRITE_INTERVAL_MS = 1_000;
+
+/** Each slice has its own storage key, so that a large cache never delays or fails the outbox. */
+function createRootReducer(secureStorage: SecureStorage, onOutboxWriteFailure: () => void) {
+  const reducer = combineReducers({
+    api: baseApi.reducer,
+    auth: persistReducer(
+      { ...buildPersistOptions('auth'), storage: secureStorage },
+      authSlice.reducer,
+    ),
+    connection: connectionSlice.reducer,
+    outbox: persistReducer(
+      {
+        ...buildPersistOptions('outbox'),
+        storage: AsyncStorage,
+        writeFailHandler: onOutboxWriteFailure,
+      },
+      outboxSlice.reducer,
+    ),
+    preferences: persistReducer(
+      { ...buildPersistOptions('preferences'), storage: AsyncStorage },
+      preferencesSlice.reducer,
+    ),
+  });
+  return persistReducer<ReturnType<typeof reducer>>(
+    {
+      ...buildPersistOptions(CACHE_STORAGE_KEY),
+      storage: AsyncStorage,
+      whitelist: ['api'],
+      transforms: [cacheTransform],
+      throttle: CACHE_WRITE_INTERVAL_MS,
+    },
+    reducer,
+  );
+}
 
 export interface StoreOptions {
   secureStorage: SecureStorage;
   serverUrl: string;
 }
 
-export function createAppStore({ secureStorage }: StoreOptions) {
-  const rootReducer = combineReducers({
-    auth: persistReducer({ key: 'auth', storage: secureStorage }, authSlice.reducer),
-    preferences: preferencesSlice.reducer,
-  });
+export function createAppStore({ secureStorage, serverUrl }: StoreOptions) {
+  let outboxWriteFailureCount = 0;
+  const extra: ThunkExtra = {
+    apiClient: createApiClient(serverUrl),
+    async flushStorage() {
+      const previousFailureCount = outboxWriteFailureCount;
+      await persistor.flush();
+      return outboxWriteFailureCount === previousFailureCount;
+    },
+  };
+  const listeners = createListenerMiddleware();
+  listenForReplay(listeners);
+
   const store = configureStore({
-    reducer: persistReducer(
-      {
-        key: 'root',
-        storage: AsyncStorage,
-        version: 1,
-        migrate: createMigrate({}),
-        whitelist: ['preferences'],
-      },
-      rootReducer,
-    ),
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false }),
+    reducer: createRootReducer(secureStorage, () => (outboxWriteFailureCount += 1)),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both development checks walk the whole cache on every snapshot.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
   });
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+  return { store, persistor };
 }
 
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppStore = ReturnType<typeof createAppStore>['store'];
-export type RootState = ReturnType<AppStore['getState']>;
 export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,1 +1,2 @@
 export * from './authSlice';
+export * from './authThunks';

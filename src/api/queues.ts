@@ -1,0 +1,34 @@
+import type { Schemas } from '../../common/api/types';
+import { baseApi, invalidateOnSuccess } from './baseApi';
+
+export type Queue = Schemas['Queue'];
+
+const invalidatesTags = invalidateOnSuccess('Queue', 'Board');
+
+export const queuesApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getQueues: build.query<Queue[], void>({
+      query: () => ({ url: '/queues' }),
+      providesTags: ['Queue'],
+    }),
+    createQueue: build.mutation<Queue, Schemas['QueueRequest']>({
+      query: (body) => ({ method: 'POST', url: '/queues', body }),
+      invalidatesTags,
+    }),
+    updateQueue: build.mutation<Queue, { id: string } & Schemas['PatchedQueueRequest']>({
+      query: ({ id, ...body }) => ({ method: 'PATCH', url: `/queues/${id}`, body }),
+      invalidatesTags,
+    }),
+    deleteQueue: build.mutation<void, string>({
+      query: (id) => ({ method: 'DELETE', url: `/queues/${id}` }),
+      invalidatesTags,
+    }),
+  }),
+});
+
+export const {
+  useGetQueuesQuery,
+  useCreateQueueMutation,
+  useUpdateQueueMutation,
+  useDeleteQueueMutation,
+} = queuesApi;

@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { boardApi } from '../api/board';
+import { useAppSelector } from '../store';
+
+const selectBoard = boardApi.endpoints.getBoard.select();
+
+/** Calls a query's `refetch` whenever anything in the business changes, on any device. */
+export function useRefetchOnBusinessChange(refetch: () => unknown): void {
+  const version = useAppSelector((state) => selectBoard(state).data?.version);
+  const previousVersionRef = useRef(version);
+  const handleChange = useEffectEvent(refetch);
+
+  useEffect(() => {
+    if (version !== undefined && version !== previousVersionRef.current) {
+      previousVersionRef.current = version;
+      handleChange();
+    }
+  }, [version]);
+}
