@@ -86,13 +86,13 @@ function ensureContrast(
   adjust: typeof darken,
   minContrast = MIN_TEXT_CONTRAST,
 ): string {
-  for (let amount = 0; amount < 1; amount += LIGHTNESS_STEP) {
-    const candidate = toHex(adjust(color, amount));
-    if (backgrounds.every((background) => getContrast(candidate, background) >= minContrast)) {
-      return candidate;
-    }
+  const isReadable = (candidate: string) =>
+    backgrounds.every((background) => getContrast(candidate, background) >= minContrast);
+  let result = toHex(color);
+  for (let amount = LIGHTNESS_STEP; amount <= 1 && !isReadable(result); amount += LIGHTNESS_STEP) {
+    result = toHex(adjust(color, amount));
   }
-  return toHex(adjust(color, 1));
+  return result;
 }
 
 function mixToHex(color: string, otherColor: string, weight: number): string {
