@@ -26,6 +26,7 @@ export const sizes = {
 
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.5;
+export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.2)';
 
 export const typography = {
   hero: { fontSize: 38, lineHeight: 44, fontWeight: '900', letterSpacing: -1 },

@@ -25,6 +25,7 @@ export const common: Translation<typeof source> = {
   dayCount_zero: '0 days',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
+  maxLength: 'Use up to {{maxLength}} characters.',
   loadFailed: "Couldn't load this",
   roles: {
     owner: 'Owner',

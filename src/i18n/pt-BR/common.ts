@@ -22,6 +22,7 @@ export const common = {
   dayCount_zero: '0 dias',
   dayCount_one: '{{count}} dia',
   dayCount_other: '{{count}} dias',
+  maxLength: 'Use até {{maxLength}} caracteres.',
   loadFailed: 'Não foi possível carregar',
   roles: {
     owner: 'Responsável',

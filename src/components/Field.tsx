@@ -1,0 +1,53 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, sizes, spacing, type Theme } from '../theme';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Translated text, which replaces `hint`. */
+  error?: string;
+}
+
+/** The label above an input, and its hint or error below. */
+export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {!!error && (
+        <Text role="alert" aria-live="polite" variant="hint" color="danger">
+          {error}
+        </Text>
+      )}
+      {!error && !!hint && (
+        <Text variant="hint" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });
+
+/** The bordered box that text and picker fields share. */
+export const createInputBoxStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    box: {
+      minHeight: sizes.input,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingLeft: 14,
+      paddingRight: spacing.xs,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      borderRadius: radius.control,
+      backgroundColor: colors.page,
+    },
+    focused: { borderColor: colors.brand, backgroundColor: colors.card },
+    invalid: { borderColor: colors.danger },
+  });

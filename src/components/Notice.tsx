@@ -1,0 +1,46 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, TONE_ROLES, useTheme, type Tone } from '../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  /** Nothing is rendered without a message. */
+  message: string | undefined;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+/** A tinted inline message. By default it is an error, which screen readers announce. */
+export function Notice({ message, tone = 'danger', icon = CircleAlert }: NoticeProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_ROLES[tone];
+  if (!message) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} color={foreground} />
+      <Text variant="label" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radius.tile,
+  },
+  message: { flex: 1 },
+});

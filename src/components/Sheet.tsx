@@ -1,0 +1,132 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+
+import { radius, sizes, spacing, useTheme, useThemedStyles, type Theme } from '../theme';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Shown before the title, such as a ticket code or an `IconTile`. */
+  leading?: ReactNode;
+  /** Translated text. A sheet covers the toasts, so it shows its own errors. */
+  error?: string;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+  /** When true, dismissing the sheet asks before discarding what was typed. */
+  isDirty?: boolean;
+  /** Called after the user dismisses the sheet. Unmount the sheet in response. */
+  onClose(): void;
+}
+
+/** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet ... />}`. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  error,
+  footer,
+  isDirty = false,
+  onClose,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // ActionSheet's swipe gesture keeps the callbacks of its first render.
+  const latestProps = useRef({ isDirty, onClose });
+  useEffect(() => {
+    latestProps.current = { isDirty, onClose };
+  });
+  useEffect(() => sheetRef.current?.show(), []);
+
+  const hideSheet = () => sheetRef.current?.hide();
+  const requestClose = () => {
+    setIsConfirmingDiscard(latestProps.current.isDirty);
+    return !latestProps.current.isDirty;
+  };
+
+  const discardPrompt = (
+    <>
+      <Notice tone="warning" message={t('common.discard.message')} />
+      <Button
+        label={t('common.discard.cancel')}
+        variant="secondary"
+        onPress={() => setIsConfirmingDiscard(false)}
+      />
+      <Button label={t('common.discard.confirm')} variant="dangerLink" onPress={hideSheet} />
+    </>
+  );
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{ accessible: false, tabIndex: -1 }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.grip}
+      onRequestClose={requestClose}
+      onClose={() => latestProps.current.onClose()}
+    >
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="hint" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          onPress={() => requestClose() && hideSheet()}
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>
+        <Notice message={error} />
+        {isConfirmingDiscard ? discardPrompt : footer}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    sheet: {
+      maxWidth: sizes.maxContentWidth,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.card,
+    },
+    grip: { width: 40, height: 4, marginTop: 10, backgroundColor: colors.border },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingLeft: spacing.xl,
+      paddingRight: spacing.sm,
+      paddingBottom: spacing.sm,
+    },
+    titles: { flex: 1 },
+    content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+    footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  });
