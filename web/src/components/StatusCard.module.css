@@ -1,0 +1,26 @@
+.status {
+  padding: 12px 0 8px;
+  text-align: center;
+}
+
+.outerDisc {
+  display: block;
+  width: 104px;
+  margin: 0 auto 20px;
+  padding: 16px;
+  border-radius: 50%;
+}
+
+.innerDisc {
+  display: grid;
+  place-items: center;
+  height: 72px;
+  border-radius: 50%;
+  background: var(--card);
+}
+
+.text {
+  margin-top: 8px;
+  color: var(--text-secondary);
+  font-size: 0.9375rem;
+}

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-preact';
+import type { ComponentChildren } from 'preact';
+import { Card, CardTitle } from './Card';
+import styles from './StatusCard.module.css';
+import { getToneClass, type Tone } from './tone';
+
+export interface StatusCardProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  text: string;
+  /** The action, if there is one. */
+  children?: ComponentChildren;
+}
+
+/** A hero card for an empty, finished or failed state: icon, title, one sentence, one action. */
+export function StatusCard({ icon: Icon, tone = 'brand', title, text, children }: StatusCardProps) {
+  return (
+    <Card isHero>
+      <div class={styles.status} role="status">
+        <span class={`${styles.outerDisc} ${getToneClass(tone)}`}>
+          <span class={styles.innerDisc}>
+            <Icon size={32} />
+          </span>
+        </span>
+        <CardTitle>{title}</CardTitle>
+        <p class={styles.text}>{text}</p>
+      </div>
+      {children}
+    </Card>
+  );
+}

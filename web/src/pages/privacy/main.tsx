@@ -1,0 +1,4 @@
+import { renderPage } from '../../renderPage';
+import { PrivacyPage } from './PrivacyPage';
+
+renderPage(<PrivacyPage />);
