@@ -26,7 +26,7 @@
     android:dataExtractionRules="@xml/data_extraction_rules"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    android:supportsRtl="false">
+    android:supportsRtl="true">
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"
