@@ -39,6 +39,8 @@ function checkReleaseBundle(platform: string): void {
   console.log(`${platform}: ${sources.length} modules, ${sizeInMegabytes} MB of bytecode`);
 }
 
+// The bundles are never run, so a reserved example domain serves as the server.
+process.env.CHAMAE_SERVER_URL ??= 'https://fila.example.com';
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 checkReleaseBundle('android');
 checkReleaseBundle('ios');
