@@ -1,0 +1,73 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from chamae.core.fields import InstantField, NameField, PhoneField
+from chamae.queues.models import PriorityReason, TicketSource, TicketState
+
+
+class WaitEstimateSerializer(serializers.Serializer[Any]):
+    min_minutes = serializers.IntegerField()
+    max_minutes = serializers.IntegerField()
+
+
+class PublicTicketSerializer(serializers.Serializer[Any]):
+    """What anybody may know about a ticket. It holds no personal data."""
+
+    id = serializers.UUIDField()
+    code = serializers.CharField()
+    state = serializers.ChoiceField(TicketState.choices)
+    position = serializers.IntegerField(allow_null=True, help_text="People ahead, while waiting.")
+    estimate = WaitEstimateSerializer(allow_null=True)
+    called_at = serializers.DateTimeField(allow_null=True)
+    service_point_name = serializers.CharField(source="service_point.name", allow_null=True)
+
+
+class TicketSerializer(PublicTicketSerializer):
+    """A ticket as staff see it. `estimate` is set only in lists and snapshots."""
+
+    queue_id = serializers.UUIDField()
+    name = serializers.CharField()
+    phone = serializers.CharField(allow_null=True)
+    priority = serializers.BooleanField()
+    priority_reason = serializers.ChoiceField(PriorityReason.choices, allow_null=True)
+    source = serializers.ChoiceField(TicketSource.choices)  # type: ignore[assignment]
+    joined_at = serializers.DateTimeField()
+    scheduled_at = serializers.DateTimeField(allow_null=True)
+    checked_in_at = serializers.DateTimeField(allow_null=True)
+    started_at = serializers.DateTimeField(allow_null=True)
+    finished_at = serializers.DateTimeField(allow_null=True)
+    service_point_id = serializers.UUIDField(allow_null=True)
+    attendant_uid = serializers.UUIDField(source="attendant_id", allow_null=True)
+    near_notified = serializers.BooleanField()
+    version = serializers.IntegerField()
+
+
+class JoinSerializer(serializers.Serializer[Any]):
+    name = NameField()
+    phone = PhoneField(help_text="Errors: invalid_phone, phone_missing_area_code.")
+    priority = serializers.BooleanField(required=False)
+    priority_reason = serializers.ChoiceField(
+        PriorityReason.choices, required=False, allow_null=True
+    )
+
+
+class TicketCreateSerializer(JoinSerializer):
+    id = serializers.UUIDField(source="ticket_id", required=False)
+    joined_at = InstantField(required=False, help_text="Clamped to the server's time.")
+
+
+class TicketActionSerializer(serializers.Serializer[Any]):
+    expected_version = serializers.IntegerField(required=False, min_value=1)
+
+
+class TicketCorrectionSerializer(JoinSerializer, TicketActionSerializer):
+    pass
+
+
+class CallNextSerializer(serializers.Serializer[Any]):
+    service_point_id = serializers.UUIDField()
+
+
+class TicketCallSerializer(CallNextSerializer, TicketActionSerializer):
+    pass

@@ -1,0 +1,130 @@
+"""Loads everything that a business's live screens show, once per version."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from functools import cached_property, lru_cache
+from typing import Any
+from uuid import UUID
+
+from django.http import Http404
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from chamae.board.recent_events import RecentEvent, list_recent_events
+from chamae.businesses.availability import Availability, get_business_availability
+from chamae.businesses.models import Business, ServicePoint
+from chamae.businesses.schedule import get_day_key
+from chamae.businesses.services.catalog import filter_active_items
+from chamae.core.changes import get_change_version
+from chamae.queues.call_order import sort_by_call_order
+from chamae.queues.models import OPEN_STATES, Queue, Ticket, TicketState
+from chamae.queues.selectors import filter_active_queues, get_queue_availability
+from chamae.queues.services.day_close import expire_business_tickets
+
+
+@dataclass
+class QueueState:
+    queue: Queue
+    availability: Availability
+    # Called and in-service tickets, latest call first.
+    active_tickets: list[Ticket]
+    # In call order, with `position` set.
+    waiting_tickets: list[Ticket]
+    # The wait of somebody who joins now.
+    estimate: Any = None
+
+    @property
+    def tickets(self) -> list[Ticket]:
+        return self.active_tickets + self.waiting_tickets
+
+    @property
+    def waiting_count(self) -> int:
+        return len(self.waiting_tickets)
+
+
+@dataclass(eq=False)
+class BoardState:
+    """Shared between requests and threads, so callers must not modify it."""
+
+    version: int
+    server_time: datetime
+    day_key: date
+    business: Business
+    availability: Availability
+    queues: list[QueueState]
+
+    @cached_property
+    def service_points(self) -> list[ServicePoint]:
+        return list(filter_active_items(ServicePoint, self.business))
+
+    @cached_property
+    def recent_events(self) -> list[RecentEvent]:
+        return list_recent_events(self.business, max_sequence=self.version)
+
+    @property
+    def only_queue(self) -> QueueState:
+        """The queue of a state that was narrowed to one."""
+        [queue_state] = self.queues
+        return queue_state
+
+    def get_queue_state(self, queue_id: UUID) -> QueueState:
+        for queue_state in self.queues:
+            if queue_state.queue.id == queue_id:
+                return queue_state
+        raise Http404(f"The business has no queue {queue_id}.")
+
+
+def get_board_state(business_id: UUID) -> BoardState:
+    """Return the current state. Don't call it in a write: a rollback would leave it cached."""
+    # Time changes the state too, so an entry is reused only within one second.
+    current_second = int(timezone.now().timestamp())
+    return _load_board_state(business_id, get_change_version(business_id), current_second)
+
+
+@lru_cache(maxsize=32)
+def _load_board_state(business_id: UUID, version: int, current_second: int) -> BoardState:
+    # `version` was read first, so the rows below are at least as new as it says.
+    business = get_object_or_404(Business, id=business_id)
+    if expire_business_tickets(business=business):
+        return get_board_state(business_id)
+
+    now = timezone.now()
+    availability = get_business_availability(business, now)
+    queues = list(filter_active_queues(business))
+    tickets_by_queue_id: dict[UUID, list[Ticket]] = {queue.id: [] for queue in queues}
+    open_tickets = Ticket.objects.filter(queue__in=queues, state__in=OPEN_STATES)
+    for ticket in open_tickets.select_related("service_point"):
+        tickets_by_queue_id[ticket.queue_id].append(ticket)
+    for queue in queues:
+        queue.business = business
+    return BoardState(
+        version=version,
+        server_time=now,
+        day_key=get_day_key(business, now),
+        business=business,
+        availability=availability,
+        queues=[
+            _build_queue_state(queue, tickets_by_queue_id[queue.id], availability, now)
+            for queue in queues
+        ],
+    )
+
+
+def _build_queue_state(
+    queue: Queue, open_tickets: list[Ticket], business_availability: Availability, now: datetime
+) -> QueueState:
+    waiting_tickets = sort_by_call_order(
+        (ticket for ticket in open_tickets if ticket.state == TicketState.WAITING), now
+    )
+    for ticket in open_tickets:
+        ticket.queue = queue
+    for position, ticket in enumerate(waiting_tickets):
+        ticket.position = position
+    active_tickets = [ticket for ticket in open_tickets if ticket.state != TicketState.WAITING]
+    active_tickets.sort(key=lambda ticket: ticket.called_at or now, reverse=True)
+    return QueueState(
+        queue=queue,
+        availability=get_queue_availability(business_availability, queue, len(waiting_tickets)),
+        active_tickets=active_tickets,
+        waiting_tickets=waiting_tickets,
+    )

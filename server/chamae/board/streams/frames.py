@@ -1,0 +1,56 @@
+"""The blocking half of a stream: checks credentials and encodes snapshots in a worker thread."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import connection
+from django.http import Http404
+
+from chamae.accounts.models import DeviceToken
+from chamae.board.snapshots import Audience, encode_snapshot
+from chamae.board.state import get_board_state
+from chamae.businesses.subscription import SubscriptionExpiredError
+
+HEARTBEAT_FRAME = b"event: heartbeat\ndata: {}\n\n"
+
+
+@dataclass(frozen=True)
+class StreamGrant:
+    """What a subscriber was authorized to receive. All customers of a queue share one grant."""
+
+    business_id: UUID
+    audience: Audience
+    token_digest: str | None = None
+
+
+def build_frames(business_id: UUID, grants: Collection[StreamGrant]) -> dict[StreamGrant, bytes]:
+    """Return the current frame for each grant, omitting the grants that no longer hold."""
+    try:
+        valid_digests = _find_valid_token_digests(business_id, grants)
+        frames = {
+            audience: _build_frame(business_id, audience)
+            for audience in {grant.audience for grant in grants}
+        }
+    finally:
+        connection.close()
+    return {
+        grant: frame
+        for grant in grants
+        if (frame := frames[grant.audience])
+        and (grant.token_digest is None or grant.token_digest in valid_digests)
+    }
+
+
+def _build_frame(business_id: UUID, audience: Audience) -> bytes | None:
+    try:
+        snapshot = encode_snapshot(get_board_state(business_id), audience)
+    except (Http404, SubscriptionExpiredError):
+        return None
+    return b"event: snapshot\ndata: " + snapshot + b"\n\n"
+
+
+def _find_valid_token_digests(business_id: UUID, grants: Collection[StreamGrant]) -> set[str]:
+    digests = [grant.token_digest for grant in grants if grant.token_digest]
+    tokens = DeviceToken.objects.filter(key__in=digests, user__member__business_id=business_id)
+    return set(tokens.values_list("key", flat=True))

@@ -1,0 +1,74 @@
+from uuid import UUID
+
+from django.http import HttpResponse, StreamingHttpResponse
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema, extend_schema_view
+from rest_framework.exceptions import NotAuthenticated
+from rest_framework.permissions import AllowAny
+from rest_framework.request import Request
+
+from chamae.accounts.authentication import BearerAuthentication
+from chamae.accounts.models import DeviceToken
+from chamae.board.serializers.snapshots import PublicSnapshotSerializer, StaffSnapshotSerializer
+from chamae.board.snapshots import Audience, AudienceKind, encode_snapshot
+from chamae.board.state import get_board_state
+from chamae.board.streams.frames import StreamGrant
+from chamae.board.streams.hub import stream_hub
+from chamae.businesses.access import ALL_STAFF, StaffView, require_member
+from chamae.businesses.subscription import require_subscription
+from chamae.core.throttles import PublicReadThrottle
+from chamae.core.views import ApiView
+from chamae.queues.models import Queue
+from chamae.queues.selectors import filter_active_queues
+
+
+class BoardView(StaffView):
+    roles_by_method = {"GET": ALL_STAFF}
+
+    @extend_schema(responses=StaffSnapshotSerializer)
+    def get(self, request: Request) -> HttpResponse:
+        """Return the snapshot that the staff stream would send now."""
+        snapshot = encode_snapshot(get_board_state(self.business.id), Audience(AudienceKind.STAFF))
+        return HttpResponse(snapshot, content_type="application/json")
+
+
+@extend_schema_view(
+    get=extend_schema(
+        responses={
+            (200, "text/event-stream"): PolymorphicProxySerializer(
+                "StreamSnapshot",
+                [StaffSnapshotSerializer, PublicSnapshotSerializer],
+                resource_type_field_name=None,
+            )
+        }
+    )
+)
+class EventStreamView(ApiView):
+    authentication_classes = [BearerAuthentication]
+    permission_classes = [AllowAny]
+    throttle_classes = [PublicReadThrottle]
+
+    def get(self, request: Request, queue_id: UUID | None = None) -> StreamingHttpResponse:
+        """Stream `snapshot` events, and a `heartbeat` event after 15 s of silence.
+
+        The credential selects the snapshot. The stream ends when the credential is revoked, the
+        queue is deleted or the subscription ends; the reconnect then gets 401, 404 or 402.
+        """
+        return StreamingHttpResponse(
+            stream_hub.stream_frames(_authorize_stream(request, queue_id)),
+            content_type="text/event-stream",
+            headers={"X-Accel-Buffering": "no"},
+        )
+
+
+def _authorize_stream(request: Request, queue_id: UUID | None) -> StreamGrant:
+    if isinstance(request.auth, DeviceToken):
+        business = require_member(request.auth.user).business
+        if queue_id:
+            get_object_or_404(filter_active_queues(business), id=queue_id)
+        return StreamGrant(business.id, Audience(AudienceKind.STAFF, queue_id), request.auth.key)
+    if queue_id is None:
+        raise NotAuthenticated
+    queue = get_object_or_404(Queue.objects.filter_active().select_related("business"), id=queue_id)
+    require_subscription(queue.business)
+    return StreamGrant(queue.business_id, Audience(AudienceKind.CUSTOMER, queue_id))

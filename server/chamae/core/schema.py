@@ -1,0 +1,24 @@
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.utils import Direction
+from rest_framework import serializers
+
+
+class ErrorSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField()
+    detail = serializers.CharField()
+    attr = serializers.CharField(allow_null=True)
+
+
+class ErrorResponseSerializer(serializers.Serializer[Any]):
+    type = serializers.ChoiceField(["validation_error", "client_error", "server_error"])
+    errors = ErrorSerializer(many=True)  # type: ignore[assignment]
+
+
+class ApiSchema(AutoSchema):
+    """Adds the one error shape to every operation."""
+
+    def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
+        error_response = self._get_response_for_code(ErrorResponseSerializer, "4XX")  # type: ignore[no-untyped-call]
+        return {**super()._get_response_bodies(direction), "4XX": error_response}

@@ -1,0 +1,40 @@
+"""Every ticket write ends here."""
+
+from typing import Any
+
+from django.utils import timezone
+
+from chamae.core.changes import publish_change
+from chamae.queues.models import EventType, Ticket, TicketEvent, TicketState
+
+STATE_AFTER_UNDOABLE_EVENT: dict[str, TicketState] = {
+    EventType.CALL: TicketState.CALLED,
+    EventType.ARRIVAL: TicketState.IN_SERVICE,
+    EventType.SKIP: TicketState.WAITING,
+    EventType.NO_SHOW: TicketState.NO_SHOW,
+    EventType.GIVE_UP: TicketState.GAVE_UP,
+}
+
+
+def save_ticket_change(ticket: Ticket, event_type: EventType, **changes: Any) -> Ticket:
+    """Apply `changes` to a ticket whose queue is locked, and record the event."""
+    previous_values = {}
+    if event_type in STATE_AFTER_UNDOABLE_EVENT:
+        previous_values = {name: ticket.serializable_value(name) for name in changes}
+    ticket.save_changes(**changes, version=ticket.version + 1, updated_at=timezone.now())
+    record_ticket_event(ticket, event_type, previous_values)
+    return ticket
+
+
+def record_ticket_event(
+    ticket: Ticket, event_type: EventType, previous_values: dict[str, Any] | None = None
+) -> None:
+    business_id = ticket.queue.business_id
+    TicketEvent.objects.create(
+        business_id=business_id,
+        sequence=publish_change(business_id),
+        type=event_type,
+        occurred_at=ticket.updated_at,
+        ticket=ticket,
+        previous_values=previous_values or {},
+    )

@@ -1,0 +1,28 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.db.models import Q
+from django.utils import timezone
+
+from chamae.businesses.models import Business
+from chamae.queues.models import UNSERVED_STATES, Ticket, TicketEvent
+from chamae.queues.services.day_close import erase_priority_reasons, expire_business_tickets
+
+PERSONAL_DATA_RETENTION = timedelta(days=90)
+EVENT_RETENTION = timedelta(days=1)
+
+
+@shared_task
+def close_business_days() -> None:
+    tickets = Ticket.objects.filter(Q(state__in=UNSERVED_STATES) | Q(priority_reason__isnull=False))
+    for business in Business.objects.filter(id__in=tickets.values("queue__business_id")):
+        expire_business_tickets(business=business)
+        erase_priority_reasons(business=business)
+
+
+@shared_task
+def erase_expired_ticket_data() -> None:
+    now = timezone.now()
+    old_tickets = Ticket.objects.filter(day_key__lt=(now - PERSONAL_DATA_RETENTION).date())
+    old_tickets.exclude(name="").update(name="", phone=None, priority_reason=None)
+    TicketEvent.objects.filter(occurred_at__lt=now - EVENT_RETENTION).delete()

@@ -1,0 +1,35 @@
+"""Routes event streams to Django's ASGI handler and all other requests to a bounded thread pool."""
+
+import os
+import re
+from typing import Any
+
+from a2wsgi import WSGIMiddleware
+from django.conf import settings
+from django.core.wsgi import get_wsgi_application
+from whitenoise import WhiteNoise
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+django_wsgi_application = get_wsgi_application()
+
+from chamae.board.streams.asgi import StreamHandler, handle_lifespan  # noqa: E402
+
+STREAM_PATH_PATTERN = re.compile(r"/api/v1/(business|queues/[^/]+)/events")
+
+stream_application = StreamHandler()
+static_application: Any = WhiteNoise(
+    django_wsgi_application,
+    root=settings.WEB_BUILD_DIRECTORY,
+    autorefresh=settings.DEBUG,
+    immutable_file_test=r"^/assets/",
+)
+request_application = WSGIMiddleware(static_application, workers=settings.REQUEST_THREAD_COUNT)
+
+
+async def application(scope: Any, receive: Any, send: Any) -> None:
+    if scope["type"] == "lifespan":
+        await handle_lifespan(receive, send)
+    elif scope.get("method") == "GET" and STREAM_PATH_PATTERN.fullmatch(scope["path"]):
+        await stream_application(scope, receive, send)
+    else:
+        await request_application(scope, receive, send)

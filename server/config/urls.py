@@ -1,0 +1,17 @@
+from django.urls import include, path
+
+from chamae.businesses.views.logo import serve_logo
+from chamae.core.views import check_health
+
+api_patterns = [
+    path("", include("chamae.accounts.urls")),
+    path("", include("chamae.businesses.urls")),
+    path("", include("chamae.board.urls")),
+    path("public/", include("chamae.public.urls")),
+]
+
+urlpatterns = [
+    path("api/v1/", include(api_patterns)),
+    path("healthz", check_health),
+    path("media/logos/<uuid:logo_id>.png", serve_logo),
+]

@@ -1,0 +1,2780 @@
+openapi: 3.0.3
+info:
+  title: Chamaê API
+  version: '1'
+paths:
+  /auth/delete-account:
+    post:
+      operationId: authDeleteAccountCreate
+      description: 'Delete the account and, for an owner, the business. Error: wrong_password.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /auth/password:
+    post:
+      operationId: authPasswordCreate
+      description: 'Change the password and sign out the user''s other devices. Error:
+        wrong_password.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /auth/password-reset:
+    post:
+      operationId: authPasswordResetCreate
+      description: Email a reset code, at most once a minute. An unknown email gets
+        the same answer.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /auth/password-reset/confirm:
+    post:
+      operationId: authPasswordResetConfirmCreate
+      description: 'Set a new password and sign in. Error: invalid_reset_code.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /auth/session:
+    get:
+      operationId: authSessionRetrieve
+      description: The base of views for any signed-in user, with or without a business.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: authSessionCreate
+      description: 'Sign in. Error: invalid_credentials.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: authSessionDestroy
+      description: Sign this device out.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /auth/users:
+    post:
+      operationId: authUsersCreate
+      description: 'Create an account. Errors: email_taken, invalid_invite.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /business:
+    get:
+      operationId: businessRetrieve
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      tags:
+      - business
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    patch:
+      operationId: businessPartialUpdate
+      description: 'Errors: invalid_timezone, lunch_incomplete, lunch_outside_hours,
+        overlapping_hours.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - business
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBusinessUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /business/board:
+    get:
+      operationId: businessBoardRetrieve
+      description: Return the snapshot that the staff stream would send now.
+      tags:
+      - business
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffSnapshot'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /business/events:
+    get:
+      operationId: businessEventsRetrieve
+      description: |-
+        Stream `snapshot` events, and a `heartbeat` event after 15 s of silence.
+
+        The credential selects the snapshot. The stream ends when the credential is revoked, the
+        queue is deleted or the subscription ends; the reconnect then gets 401, 404 or 402.
+      tags:
+      - business
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/StreamSnapshot'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /business/logo:
+    put:
+      operationId: businessLogoUpdate
+      description: 'Replace the logo. Errors: invalid_image, image_too_large, request_too_large.'
+      tags:
+      - business
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LogoUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: businessLogoDestroy
+      description: Remove the logo.
+      tags:
+      - business
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /invites:
+    get:
+      operationId: invitesList
+      description: List the invites that can still be accepted.
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: invitesCreate
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /invites/{inviteId}:
+    delete:
+      operationId: invitesDestroy
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /invites/accept:
+    post:
+      operationId: invitesAcceptCreate
+      description: 'Join a business as an attendant. Errors: invalid_invite, already_member.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteAcceptRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Business'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /members:
+    get:
+      operationId: membersList
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /members/{memberId}:
+    delete:
+      operationId: membersDestroy
+      description: 'Remove an attendant and sign their devices out. Error: owner_not_removable.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/queues/{slug}:
+    get:
+      operationId: publicQueuesRetrieve
+      description: For a URL with the parameter `slug`.
+      parameters:
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicQueue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/queues/{slug}/tickets:
+    post:
+      operationId: publicQueuesTicketsCreate
+      description: |-
+        Errors: day_blocked, outside_opening_hours, queue_paused, queue_full.
+
+        The queue's `availability` gives the next opening time.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JoinedTicket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/tickets/{notifyToken}:
+    get:
+      operationId: publicTicketsRetrieve
+      description: For a URL with the parameter `notify_token`, the customer's only
+        credential.
+      parameters:
+      - in: path
+        name: notifyToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnTicket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: publicTicketsDestroy
+      description: 'Leave the queue. Error: invalid_transition.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: notifyToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnTicket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues:
+    get:
+      operationId: queuesList
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      tags:
+      - queues
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Queue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: queuesCreate
+      description: 'Errors: name_taken, limit_reached.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - queues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QueueRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Queue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues/{queueId}:
+    patch:
+      operationId: queuesPartialUpdate
+      description: 'Error: name_taken.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedQueueRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Queue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: queuesDestroy
+      description: 'Archive the queue. Error: queue_has_open_tickets.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues/{queueId}/call-next:
+    post:
+      operationId: queuesCallNextCreate
+      description: 'Error: queue_empty.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallNextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues/{queueId}/events:
+    get:
+      operationId: queuesEventsRetrieve
+      description: |-
+        Stream `snapshot` events, and a `heartbeat` event after 15 s of silence.
+
+        The credential selects the snapshot. The stream ends when the credential is revoked, the
+        queue is deleted or the subscription ends; the reconnect then gets 401, 404 or 402.
+      parameters:
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/StreamSnapshot'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues/{queueId}/pause:
+    post:
+      operationId: queuesPauseCreate
+      description: Pause or resume joins by link and station. The counter can still
+        add tickets.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QueuePauseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Queue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues/{queueId}/tickets:
+    get:
+      operationId: queuesTicketsList
+      description: List called and in-service tickets, then waiting ones in call order.
+      parameters:
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: queuesTicketsCreate
+      description: 'Errors: day_blocked, queue_full, joined_on_earlier_day, duplicate_id.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /queues/reorder:
+    post:
+      operationId: queuesReorderCreate
+      description: 'Error: queue_list_changed.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - queues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QueueOrderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /service-points:
+    get:
+      operationId: servicePointsList
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      tags:
+      - service-points
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ServicePoint'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: servicePointsCreate
+      description: 'Errors: name_taken, limit_reached.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - service-points
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServicePointRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServicePoint'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /service-points/{itemId}:
+    patch:
+      operationId: servicePointsPartialUpdate
+      description: 'Error: name_taken.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - service-points
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedServicePointRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServicePoint'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: servicePointsDestroy
+      description: 'Error: last_service_point.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - service-points
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /services:
+    get:
+      operationId: servicesList
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      tags:
+      - services
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Service'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: servicesCreate
+      description: 'Errors: name_taken, limit_reached.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServiceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /services/{itemId}:
+    patch:
+      operationId: servicesPartialUpdate
+      description: 'Error: name_taken.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedServiceRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: servicesDestroy
+      description: The base of staff views. A method missing from `roles_by_method`
+        is closed to everyone.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /subscription:
+    post:
+      operationId: subscriptionCreate
+      description: Store the app store's report. In production it answers 403 reports_not_accepted.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubscriptionReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Subscription'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}:
+    patch:
+      operationId: ticketsPartialUpdate
+      description: 'Correct an open ticket. Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTicketCorrectionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/arrived:
+    post:
+      operationId: ticketsArrivedCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/call:
+    post:
+      operationId: ticketsCallCreate
+      description: 'Call a waiting ticket out of order. Errors: invalid_transition,
+        version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketCallRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/finish:
+    post:
+      operationId: ticketsFinishCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/gaveup:
+    post:
+      operationId: ticketsGaveupCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/noshow:
+    post:
+      operationId: ticketsNoshowCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/recall:
+    post:
+      operationId: ticketsRecallCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/skip:
+    post:
+      operationId: ticketsSkipCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /tickets/{ticketId}/undo:
+    post:
+      operationId: ticketsUndoCreate
+      description: 'Errors: invalid_transition, version_conflict.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: ticketId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketActionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+components:
+  schemas:
+    AccountDeletionRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+    Availability:
+      type: object
+      properties:
+        status:
+          enum:
+          - open
+          - day_blocked
+          - outside_opening_hours
+          - queue_paused
+          - queue_full
+          type: string
+        nextOpeningAt:
+          type: string
+          format: date-time
+          nullable: true
+        closesAt:
+          type: string
+          format: date-time
+          nullable: true
+        resumesAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set during lunch.
+      required:
+      - closesAt
+      - nextOpeningAt
+      - resumesAt
+      - status
+    BoardQueue:
+      type: object
+      description: The fields of a `QueueState` that every audience gets.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        publicSlug:
+          type: string
+        publicUrl:
+          type: string
+        availability:
+          $ref: '#/components/schemas/Availability'
+        waitingCount:
+          type: integer
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+          description: For somebody who joins now.
+        letter:
+          type: string
+        isPaused:
+          type: boolean
+        tickets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+          description: Called and in-service tickets, then waiting ones in call order.
+      required:
+      - availability
+      - estimate
+      - id
+      - isPaused
+      - letter
+      - name
+      - publicSlug
+      - publicUrl
+      - tickets
+      - waitingCount
+    Business:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Empty until the owner finishes onboarding.
+        colorHex:
+          type: string
+        logoUrl:
+          type: string
+          nullable: true
+        timezone:
+          type: string
+        nearTurnThreshold:
+          type: integer
+        displayCodesOnly:
+          type: boolean
+          description: The TV shows and speaks no name.
+        id:
+          type: string
+          format: uuid
+        modules:
+          $ref: '#/components/schemas/Modules'
+        voiceOn:
+          type: boolean
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHours'
+        subscription:
+          $ref: '#/components/schemas/Subscription'
+      required:
+      - colorHex
+      - displayCodesOnly
+      - id
+      - logoUrl
+      - modules
+      - name
+      - nearTurnThreshold
+      - openingHours
+      - subscription
+      - timezone
+      - voiceOn
+    CallNextRequest:
+      type: object
+      properties:
+        servicePointId:
+          type: string
+          format: uuid
+      required:
+      - servicePointId
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        attr:
+          type: string
+          nullable: true
+      required:
+      - attr
+      - code
+      - detail
+    ErrorResponse:
+      type: object
+      properties:
+        type:
+          enum:
+          - validation_error
+          - client_error
+          - server_error
+          type: string
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/Error'
+      required:
+      - errors
+      - type
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        inviteCode:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
+      - inviteCode
+    InviteAcceptRequest:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - inviteCode
+    JoinRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          description: 'Errors: invalid_phone, phone_missing_area_code.'
+        priority:
+          type: boolean
+        priorityReason:
+          enum:
+          - elderly
+          - pregnant
+          - disabled
+          - other
+          - null
+          type: string
+          nullable: true
+      required:
+      - name
+    JoinedTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        queueId:
+          type: string
+          format: uuid
+        notifyToken:
+          type: string
+        code:
+          type: string
+        position:
+          type: integer
+          nullable: true
+      required:
+      - code
+      - id
+      - notifyToken
+      - position
+      - queueId
+    LogoUploadRequest:
+      type: object
+      properties:
+        imageBase64:
+          type: string
+          minLength: 1
+          description: A JPEG, PNG or WebP file of at most 6 MB.
+      required:
+      - imageBase64
+    Member:
+      type: object
+      properties:
+        uid:
+          type: string
+          format: uuid
+        businessId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - attendant
+          type: string
+        displayName:
+          type: string
+      required:
+      - businessId
+      - displayName
+      - role
+      - uid
+    ModuleChangesRequest:
+      type: object
+      properties:
+        agenda:
+          type: boolean
+        register:
+          type: boolean
+        expenses:
+          type: boolean
+    Modules:
+      type: object
+      properties:
+        agenda:
+          type: boolean
+        register:
+          type: boolean
+        expenses:
+          type: boolean
+      required:
+      - agenda
+      - expenses
+      - register
+    OpeningHours:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Sunday.
+        open:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        close:
+          type: string
+          description: 'At or before `open`: next day.'
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        lunchStart:
+          type: string
+          nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        lunchEnd:
+          type: string
+          nullable: true
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - close
+      - open
+      - weekday
+    OpeningHoursRequest:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Sunday.
+        open:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        close:
+          type: string
+          minLength: 1
+          description: 'At or before `open`: next day.'
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        lunchStart:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        lunchEnd:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - close
+      - open
+      - weekday
+    OwnTicket:
+      type: object
+      description: What anybody may know about a ticket. It holds no personal data.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        state:
+          enum:
+          - waiting
+          - called
+          - inService
+          - done
+          - noShow
+          - gaveUp
+          - cancelled
+          type: string
+        position:
+          type: integer
+          nullable: true
+          description: People ahead, while waiting.
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+        calledAt:
+          type: string
+          format: date-time
+          nullable: true
+        servicePointName:
+          type: string
+          nullable: true
+        queueId:
+          type: string
+          format: uuid
+        queueSlug:
+          type: string
+        name:
+          type: string
+        priority:
+          type: boolean
+        joinedAt:
+          type: string
+          format: date-time
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - calledAt
+      - code
+      - estimate
+      - id
+      - joinedAt
+      - name
+      - position
+      - priority
+      - queueId
+      - queueSlug
+      - scheduledAt
+      - servicePointName
+      - state
+    PasswordChangeRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          description: 'Errors: password_too_short (under 8 characters), password_too_common,
+            password_entirely_numeric.'
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
+    PasswordResetConfirmRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: The 8 emailed digits.
+          maxLength: 20
+        password:
+          type: string
+          minLength: 1
+          description: 'Errors: password_too_short (under 8 characters), password_too_common,
+            password_entirely_numeric.'
+          maxLength: 128
+      required:
+      - code
+      - email
+      - password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          default: pt-BR
+      required:
+      - email
+    PatchedBusinessUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        colorHex:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        timezone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        modules:
+          $ref: '#/components/schemas/ModuleChangesRequest'
+        voiceOn:
+          type: boolean
+        displayCodesOnly:
+          type: boolean
+        nearTurnThreshold:
+          type: integer
+          maximum: 20
+          minimum: 0
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHoursRequest'
+          maxItems: 7
+    PatchedQueueRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+    PatchedServicePointRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+    PatchedServiceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        priceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        durationMin:
+          type: integer
+          maximum: 720
+          minimum: 1
+    PatchedTicketCorrectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          description: 'Errors: invalid_phone, phone_missing_area_code.'
+        priority:
+          type: boolean
+        priorityReason:
+          enum:
+          - elderly
+          - pregnant
+          - disabled
+          - other
+          - null
+          type: string
+          nullable: true
+        expectedVersion:
+          type: integer
+          minimum: 1
+    PublicBusiness:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Empty until the owner finishes onboarding.
+        colorHex:
+          type: string
+        logoUrl:
+          type: string
+          nullable: true
+        timezone:
+          type: string
+        nearTurnThreshold:
+          type: integer
+        displayCodesOnly:
+          type: boolean
+          description: The TV shows and speaks no name.
+      required:
+      - colorHex
+      - displayCodesOnly
+      - logoUrl
+      - name
+      - nearTurnThreshold
+      - timezone
+    PublicQueue:
+      type: object
+      description: The fields of a `QueueState` that every audience gets.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        publicSlug:
+          type: string
+        publicUrl:
+          type: string
+        availability:
+          $ref: '#/components/schemas/Availability'
+        waitingCount:
+          type: integer
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+          description: For somebody who joins now.
+        business:
+          $ref: '#/components/schemas/PublicBusiness'
+      required:
+      - availability
+      - business
+      - estimate
+      - id
+      - name
+      - publicSlug
+      - publicUrl
+      - waitingCount
+    PublicSnapshot:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: Never decreases. Time alone doesn't raise it.
+        serverTime:
+          type: string
+          format: date-time
+        queue:
+          $ref: '#/components/schemas/PublicQueue'
+        tickets:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicTicket'
+      required:
+      - queue
+      - serverTime
+      - tickets
+      - version
+    PublicTicket:
+      type: object
+      description: What anybody may know about a ticket. It holds no personal data.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        state:
+          enum:
+          - waiting
+          - called
+          - inService
+          - done
+          - noShow
+          - gaveUp
+          - cancelled
+          type: string
+        position:
+          type: integer
+          nullable: true
+          description: People ahead, while waiting.
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+        calledAt:
+          type: string
+          format: date-time
+          nullable: true
+        servicePointName:
+          type: string
+          nullable: true
+      required:
+      - calledAt
+      - code
+      - estimate
+      - id
+      - position
+      - servicePointName
+      - state
+    Queue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        letter:
+          type: string
+          readOnly: true
+        order:
+          type: integer
+          readOnly: true
+        publicSlug:
+          type: string
+          readOnly: true
+        publicUrl:
+          type: string
+          readOnly: true
+        isPaused:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - isPaused
+      - letter
+      - name
+      - order
+      - publicSlug
+      - publicUrl
+    QueueOrderRequest:
+      type: object
+      properties:
+        queueIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 25
+      required:
+      - queueIds
+    QueuePauseRequest:
+      type: object
+      properties:
+        isPaused:
+          type: boolean
+      required:
+      - isPaused
+    QueueRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - name
+    RecentEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        type:
+          enum:
+          - join
+          - call
+          - recall
+          - booking
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        queueId:
+          type: string
+          format: uuid
+        queueName:
+          type: string
+        name:
+          type: string
+        source:
+          enum:
+          - web
+          - counter
+          - station
+          - booking
+          type: string
+        ticketId:
+          type: string
+          format: uuid
+          nullable: true
+        code:
+          type: string
+          nullable: true
+        servicePointName:
+          type: string
+          nullable: true
+      required:
+      - code
+      - name
+      - occurredAt
+      - queueId
+      - queueName
+      - sequence
+      - servicePointName
+      - source
+      - ticketId
+      - type
+    Service:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        priceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        durationMin:
+          type: integer
+          maximum: 720
+          minimum: 1
+      required:
+      - durationMin
+      - id
+      - name
+      - priceCents
+    ServicePoint:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+      required:
+      - id
+      - name
+    ServicePointRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - name
+    ServiceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        priceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        durationMin:
+          type: integer
+          maximum: 720
+          minimum: 1
+      required:
+      - durationMin
+      - name
+      - priceCents
+    Session:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        member:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+      required:
+      - member
+      - user
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          description: 'Errors: password_too_short (under 8 characters), password_too_common,
+            password_entirely_numeric.'
+          maxLength: 128
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        inviteCode:
+          type: string
+          maxLength: 40
+      required:
+      - displayName
+      - email
+      - password
+    StaffSnapshot:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: Never decreases. Time alone doesn't raise it.
+        serverTime:
+          type: string
+          format: date-time
+        dayKey:
+          type: string
+          format: date
+        business:
+          $ref: '#/components/schemas/Business'
+        availability:
+          $ref: '#/components/schemas/Availability'
+        servicePoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServicePoint'
+        queues:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardQueue'
+        recentEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecentEvent'
+          description: Oldest first.
+      required:
+      - availability
+      - business
+      - dayKey
+      - queues
+      - recentEvents
+      - serverTime
+      - servicePoints
+      - version
+    StreamSnapshot:
+      oneOf:
+      - $ref: '#/components/schemas/StaffSnapshot'
+      - $ref: '#/components/schemas/PublicSnapshot'
+    Subscription:
+      type: object
+      properties:
+        status:
+          enum:
+          - trial
+          - active
+          - expired
+          type: string
+          readOnly: true
+        trialEndsAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - expiresAt
+      - status
+      - trialEndsAt
+    SubscriptionReportRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - trial
+          - active
+          - expired
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - status
+    TeamMember:
+      type: object
+      properties:
+        uid:
+          type: string
+          format: uuid
+        businessId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - owner
+          - attendant
+          type: string
+        displayName:
+          type: string
+        email:
+          type: string
+      required:
+      - businessId
+      - displayName
+      - email
+      - role
+      - uid
+    Ticket:
+      type: object
+      description: A ticket as staff see it. `estimate` is set only in lists and snapshots.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        state:
+          enum:
+          - waiting
+          - called
+          - inService
+          - done
+          - noShow
+          - gaveUp
+          - cancelled
+          type: string
+        position:
+          type: integer
+          nullable: true
+          description: People ahead, while waiting.
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+        calledAt:
+          type: string
+          format: date-time
+          nullable: true
+        servicePointName:
+          type: string
+          nullable: true
+        queueId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+          nullable: true
+        priority:
+          type: boolean
+        priorityReason:
+          enum:
+          - elderly
+          - pregnant
+          - disabled
+          - other
+          - null
+          type: string
+          nullable: true
+        source:
+          enum:
+          - web
+          - counter
+          - station
+          - booking
+          type: string
+        joinedAt:
+          type: string
+          format: date-time
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkedInAt:
+          type: string
+          format: date-time
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        servicePointId:
+          type: string
+          format: uuid
+          nullable: true
+        attendantUid:
+          type: string
+          format: uuid
+          nullable: true
+        nearNotified:
+          type: boolean
+        version:
+          type: integer
+      required:
+      - attendantUid
+      - calledAt
+      - checkedInAt
+      - code
+      - estimate
+      - finishedAt
+      - id
+      - joinedAt
+      - name
+      - nearNotified
+      - phone
+      - position
+      - priority
+      - priorityReason
+      - queueId
+      - scheduledAt
+      - servicePointId
+      - servicePointName
+      - source
+      - startedAt
+      - state
+      - version
+    TicketActionRequest:
+      type: object
+      properties:
+        expectedVersion:
+          type: integer
+          minimum: 1
+    TicketCallRequest:
+      type: object
+      properties:
+        servicePointId:
+          type: string
+          format: uuid
+        expectedVersion:
+          type: integer
+          minimum: 1
+      required:
+      - servicePointId
+    TicketCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          description: 'Errors: invalid_phone, phone_missing_area_code.'
+        priority:
+          type: boolean
+        priorityReason:
+          enum:
+          - elderly
+          - pregnant
+          - disabled
+          - other
+          - null
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        joinedAt:
+          type: string
+          format: date-time
+          description: Clamped to the server's time.
+      required:
+      - name
+    Token:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+      required:
+      - displayName
+      - email
+      - id
+    WaitEstimate:
+      type: object
+      properties:
+        minMinutes:
+          type: integer
+        maxMinutes:
+          type: integer
+      required:
+      - maxMinutes
+      - minMinutes
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
+servers:
+- url: /api/v1
