@@ -4,9 +4,16 @@ import { translateErrorCode } from '../i18n';
 import { ErrorState } from './ErrorState';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
+/** The result of an RTK Query hook. */
+export interface QueryResult<Data> {
+  currentData?: Data;
+  error?: { code?: string };
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
 interface QueryStateProps<Data> {
-  /** The result of an RTK Query hook. */
-  query: { currentData?: Data; error?: { code?: string }; isFetching: boolean; refetch(): unknown };
+  query: QueryResult<Data>;
   /** `SkeletonBlock`s and `SkeletonRows` in the shape of the content. */
   skeleton?: ReactNode;
   children(data: Data): ReactNode;

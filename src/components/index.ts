@@ -33,6 +33,7 @@ export * from './SectionLabel';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SubmitButton';
 export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';

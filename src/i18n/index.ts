@@ -31,6 +31,10 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+export function getCurrentLanguage(): Language {
+  return i18n.language === 'en' ? 'en' : 'pt-BR';
+}
+
 /** Translates an API error code. An unknown code gets the generic message. */
 export function translateErrorCode(code: string | undefined): string {
   return i18n.t(`errors.${isKnownErrorCode(code) ? code : 'unknown'}`);

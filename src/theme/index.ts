@@ -1,3 +1,4 @@
+export * from './brandSwatches';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './tones';

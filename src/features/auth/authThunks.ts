@@ -40,6 +40,9 @@ export const signIn = (body: Schemas['SignInRequest']) => startSession('/auth/se
 
 export const signUp = (body: Schemas['SignUpRequest']) => startSession('/auth/users', body);
 
+export const confirmPasswordReset = (body: Schemas['PasswordResetConfirmRequest']) =>
+  startSession('/auth/password-reset/confirm', body);
+
 /** Works offline too. It clears the cache; unsent outbox entries wait for the user's return. */
 export const signOut =
   (): AppThunk<Promise<void>> =>

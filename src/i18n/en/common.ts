@@ -26,6 +26,7 @@ export const common: Translation<typeof source> = {
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   maxLength: 'Use up to {{maxLength}} characters.',
+  checkFields: 'Check the fields marked in red.',
   loadFailed: "Couldn't load this",
   roles: {
     owner: 'Owner',

@@ -23,6 +23,7 @@ export const common = {
   dayCount_one: '{{count}} dia',
   dayCount_other: '{{count}} dias',
   maxLength: 'Use até {{maxLength}} caracteres.',
+  checkFields: 'Confira os campos em vermelho.',
   loadFailed: 'Não foi possível carregar',
   roles: {
     owner: 'Responsável',

@@ -1,0 +1,4 @@
+export * from './ColorPicker';
+export * from './LogoPicker';
+export * from './schemas';
+export * from './TimeZoneField';

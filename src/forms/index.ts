@@ -1,0 +1,3 @@
+export * from './nextField';
+export * from './schemas';
+export * from './useSubmit';
