@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The areas of the drawer. Each has a row in `DRAWER_ITEMS`. */
+export type DrawerParamList = {
+  Board: undefined;
+};
+
+/** The screens that open above the drawer. Each has a row in `STACK_SCREENS`. */
+export type MemberStackParamList = {};
+
+export type RootStackParamList = MemberStackParamList & {
+  SignIn: undefined;
+  SignUp: undefined;
+  PasswordReset: { email: string };
+  Startup: undefined;
+  InviteCode: undefined;
+  Onboarding: undefined;
+  Drawer: NavigatorScreenParams<DrawerParamList> | undefined;
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
