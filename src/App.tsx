@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+
+import { AdaptersContext, type Adapters } from './adapters';
+import { AppearanceProvider } from './components/system/AppearanceProvider';
+import { ErrorBoundary } from './components/system/ErrorBoundary';
+import { LiveUpdates } from './components/system/LiveUpdates';
+import { ToastHost } from './components/system/ToastHost';
+import { RootNavigator } from './navigation/RootNavigator';
+import { createAppStore } from './store';
+
+interface AppProps {
+  adapters: Adapters;
+  /** The server's origin, with no trailing slash. */
+  serverUrl: string;
+}
+
+export function App({ adapters, serverUrl }: AppProps) {
+  const [{ store, persistor }] = useState(() =>
+    createAppStore({ secureStorage: adapters.secureStorage, serverUrl }),
+  );
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <AdaptersContext value={adapters}>
+          <Provider store={store}>
+            <PersistGate persistor={persistor}>
+              <AppearanceProvider>
+                <ErrorBoundary>
+                  <LiveUpdates />
+                  <RootNavigator />
+                </ErrorBoundary>
+                <ToastHost />
+              </AppearanceProvider>
+            </PersistGate>
+          </Provider>
+        </AdaptersContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
