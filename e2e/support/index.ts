@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export * from './accounts';
+export * from './api';
+export * from './environment';
+export * from './fixtures';
+export * from './management';
+export * from './queues';
