@@ -91,6 +91,12 @@ def test_point_that_left_tickets_waiting_is_inactive():
     assert list(get_call_minutes(build_state(calls, build_tickets(3))).values()) == [0, 10, 20]
 
 
+def test_ticket_left_open_overnight_does_not_keep_its_point_active():
+    calls = [*build_history(wait=20), build_call(-1000, None, point=2)]
+
+    assert list(get_call_minutes(build_state(calls, build_tickets(3))).values()) == [0, 10, 20]
+
+
 def test_point_that_was_idle_with_nobody_waiting_is_active():
     calls = build_history() + build_history(point=2, end=-40)
 

@@ -12,6 +12,8 @@ from .service_times import MAX_TURNAROUND_MINUTES, ZERO_DURATION, Duration, Serv
 QUEUE_ASSIGNMENT_CALL_COUNT = 20
 # A service point is unstaffed once its queues have had this many calls at other points.
 MAX_MISSED_CALL_COUNT = 20
+# An older open call is a ticket that was never finished, and shows no staffed service point.
+MAX_OPEN_CALL_MINUTES = 8 * 60
 
 
 @dataclass(slots=True)
@@ -33,13 +35,13 @@ def get_active_points(
     for calls in calls_by_point.values():
         queue_ids = {call.queue_id for call in calls[-QUEUE_ASSIGNMENT_CALL_COUNT:]}
         last_call = calls[-1]
-        if last_call.ended_at is None:
+        elapsed_minutes = get_minutes_between(last_call.called_at, state.now)
+        if last_call.ended_at is None and elapsed_minutes <= MAX_OPEN_CALL_MINUTES:
             remaining = service_times[last_call.queue_id].get_remaining_duration(
-                get_minutes_between(last_call.called_at, state.now),
-                has_arrived=last_call.has_arrived,
+                elapsed_minutes, has_arrived=last_call.has_arrived
             )
             points.append(ActivePoint(queue_ids, remaining))
-        elif is_staffed(state, queue_ids, idle_since=last_call.ended_at):
+        elif is_staffed(state, queue_ids, idle_since=last_call.ended_at or last_call.called_at):
             points.append(ActivePoint(queue_ids))
 
     unserved_queue_ids = set(state.queue_ids).difference(*(point.queue_ids for point in points))
