@@ -3,13 +3,13 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import cached_property, lru_cache
-from typing import Any
 from uuid import UUID
 
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from chamae.board.estimates import load_wait_estimates
 from chamae.board.recent_events import RecentEvent, list_recent_events
 from chamae.businesses.availability import Availability, get_business_availability
 from chamae.businesses.models import Business, ServicePoint
@@ -20,6 +20,7 @@ from chamae.queues.call_order import sort_by_call_order
 from chamae.queues.models import OPEN_STATES, Queue, Ticket, TicketState
 from chamae.queues.selectors import filter_active_queues, get_queue_availability
 from chamae.queues.services.day_close import expire_business_tickets
+from chamae.queues.wait_estimate.estimator import WaitRange
 
 
 @dataclass
@@ -28,10 +29,10 @@ class QueueState:
     availability: Availability
     # Called and in-service tickets, latest call first.
     active_tickets: list[Ticket]
-    # In call order, with `position` set.
+    # In call order, with `position` and `estimate` set.
     waiting_tickets: list[Ticket]
     # The wait of somebody who joins now.
-    estimate: Any = None
+    estimate: WaitRange | None = None
 
     @property
     def tickets(self) -> list[Ticket]:
@@ -97,7 +98,7 @@ def _load_board_state(business_id: UUID, version: int, current_second: int) -> B
         tickets_by_queue_id[ticket.queue_id].append(ticket)
     for queue in queues:
         queue.business = business
-    return BoardState(
+    board = BoardState(
         version=version,
         server_time=now,
         day_key=get_day_key(business, now),
@@ -108,6 +109,23 @@ def _load_board_state(business_id: UUID, version: int, current_second: int) -> B
             for queue in queues
         ],
     )
+    _set_estimates(board)
+    return board
+
+
+def _set_estimates(board: BoardState) -> None:
+    waiting_tickets = [ticket for state in board.queues for ticket in state.waiting_tickets]
+    estimates = load_wait_estimates(
+        business=board.business,
+        now=board.server_time,
+        queue_ids=[state.queue.id for state in board.queues],
+        service_point_ids={service_point.id for service_point in board.service_points},
+        waiting_tickets=waiting_tickets,
+    )
+    for state in board.queues:
+        state.estimate = estimates.by_queue_id.get(state.queue.id)
+    for ticket in waiting_tickets:
+        ticket.estimate = estimates.by_ticket_id.get(ticket.id)
 
 
 def _build_queue_state(

@@ -11,6 +11,7 @@ from django.utils.crypto import get_random_string
 from chamae.businesses.models import Business, Member, ServicePoint
 from chamae.core.models import ArchivableModel, BaseModel
 from chamae.core.tokens import generate_token
+from chamae.queues.wait_estimate.estimator import WaitRange
 
 PRIORITY_LETTER = "P"
 
@@ -107,11 +108,16 @@ class Ticket(BaseModel):
 
     # Derived for waiting tickets when they are read, and never stored.
     position: int | None = None
-    estimate: Any = None
+    estimate: WaitRange | None = None
 
     class Meta:
         indexes = [
             models.Index(name="ticket_open", fields=["queue"], condition=Q(state__in=OPEN_STATES)),
+            models.Index(
+                name="ticket_recent_call",
+                fields=["queue", "called_at"],
+                condition=Q(called_at__isnull=False),
+            ),
             models.Index(name="ticket_with_name", fields=["day_key"], condition=~Q(name="")),
             models.Index(
                 name="ticket_with_reason",
