@@ -119,7 +119,10 @@ export function createPalette(brandColor: string, scheme: ColorScheme): Palette 
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const adjust = isDark ? lighten : darken;
   const visibleColor = ensureContrast(brandColor, [colors.card], adjust, isDark ? 7 : 1.5);
-  const brandTint = mixToHex(colors.card, visibleColor, isDark ? 0.14 : 0.08);
+  // A dark tint starts from a neutral: the blue of the dark card would turn a warm colour grey.
+  const brandTint = isDark
+    ? mixToHex('#0f0f0f', visibleColor, 0.18)
+    : mixToHex(WHITE, visibleColor, 0.08);
   const brand = ensureContrast(visibleColor, [colors.inset, brandTint], adjust);
   return {
     ...colors,

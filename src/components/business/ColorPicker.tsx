@@ -40,9 +40,10 @@ export function ColorPicker({ value, error, onChange }: ColorPickerProps) {
                 <View
                   style={[
                     styles.swatch,
+                    isSelected && styles.selected,
                     {
                       backgroundColor: colorHex,
-                      borderColor: isSelected ? colors.text : colors.border,
+                      borderColor: isSelected ? colors.text : colors.borderStrong,
                     },
                   ]}
                 >
@@ -71,12 +72,13 @@ export function ColorPicker({ value, error, onChange }: ColorPickerProps) {
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   target: { width: '20%', alignItems: 'center' },
+  selected: { borderWidth: 3 },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
+    borderWidth: 1,
     borderRadius: radius.pill,
   },
 });

@@ -10,7 +10,7 @@ export const auth: Translation<typeof source> = {
   displayName: 'Your name',
   inviteCode: 'Invite code',
   signIn: {
-    tagline: "Your business's queue, bookings and register, in your hand.",
+    tagline: "Your business's queue, bookings and register.",
     submit: 'Sign in',
     forgotPassword: 'Forgot password',
     noAccount: 'New here, or got an invite?',
@@ -18,7 +18,7 @@ export const auth: Translation<typeof source> = {
   },
   signUp: {
     title: 'Create account',
-    subtitle: 'Try everything for 14 days, with no card.',
+    subtitle: 'Try it free for 14 days.',
     inviteHint: "Only if you are joining someone else's business.",
   },
   reset: {

@@ -7,7 +7,7 @@ export const auth = {
   displayName: 'Seu nome',
   inviteCode: 'Código de convite',
   signIn: {
-    tagline: 'Fila, agenda e caixa do seu negócio, na palma da mão.',
+    tagline: 'Fila, agenda e caixa do seu negócio.',
     submit: 'Entrar',
     forgotPassword: 'Esqueci minha senha',
     noAccount: 'Primeira vez aqui, ou recebeu um convite?',
@@ -15,7 +15,7 @@ export const auth = {
   },
   signUp: {
     title: 'Criar conta',
-    subtitle: 'Teste tudo por 14 dias, sem cartão.',
+    subtitle: 'Teste tudo por 14 dias, grátis.',
     inviteHint: 'Só para quem vai atender no negócio de outra pessoa.',
   },
   reset: {

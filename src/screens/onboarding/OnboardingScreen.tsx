@@ -1,5 +1,6 @@
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Card, FormScreen, FormTextField, Header } from '../../components';
 import { ColorPicker, LogoPicker, parseColorHex, TimeZoneField } from '../../components/business';
@@ -9,9 +10,13 @@ import { SignOutButton } from '../auth/SignOutButton';
 import { BusinessPreview } from './BusinessPreview';
 import { useOnboardingForm } from './useOnboardingForm';
 
+/** On a shorter window, the preview and the keyboard would leave no room for the fields. */
+const MIN_HEIGHT_FOR_PREVIEW = 700;
+
 /** The whole screen takes the chosen colour, and its header shows the name and logo as typed. */
 export function OnboardingScreen() {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const { scheme } = useTheme();
   const { form, submitForm } = useOnboardingForm();
   const { control, formState } = form;
@@ -26,7 +31,9 @@ export function OnboardingScreen() {
       <FormScreen
         header={
           <Header leading="none" title={t('onboarding.title')} subtitle={t('onboarding.subtitle')}>
-            <BusinessPreview name={name} queueName={queueName} logoUri={logo?.previewUri} />
+            {windowHeight >= MIN_HEIGHT_FOR_PREVIEW && (
+              <BusinessPreview name={name} queueName={queueName} logoUri={logo?.previewUri} />
+            )}
           </Header>
         }
         submitLabel={t('onboarding.submit')}
