@@ -505,6 +505,129 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /notice-page:
+    get:
+      operationId: noticePageRetrieve
+      description: The web page on which the caller turns booking notices on for a
+        phone's browser.
+      tags:
+      - notice-page
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticePage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/members/{notifyToken}:
+    get:
+      operationId: publicMembersRetrieve
+      description: For a URL with a member's `notify_token`, which grants that member's
+        notices and no more.
+      parameters:
+      - in: path
+        name: notifyToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberNotices'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/members/{notifyToken}/push-subscription:
+    put:
+      operationId: publicMembersPushSubscriptionUpdate
+      description: 'Subscribe a browser to the member''s notices. Error: endpoint_not_allowed.'
+      parameters:
+      - in: path
+        name: notifyToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushSubscriptionRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: publicMembersPushSubscriptionDestroy
+      description: Turn the member's notices off in every browser.
+      parameters:
+      - in: path
+        name: notifyToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/push-key:
+    get:
+      operationId: publicPushKeyRetrieve
+      description: The base of every API view. It denies access until a subclass declares
+        permissions.
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushKey'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /public/queues/{slug}:
     get:
       operationId: publicQueuesRetrieve
@@ -626,6 +749,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/OwnTicket'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/tickets/{notifyToken}/push-subscription:
+    put:
+      operationId: publicTicketsPushSubscriptionUpdate
+      description: 'Subscribe a browser to the ticket''s notices. Error: endpoint_not_allowed.'
+      parameters:
+      - in: path
+        name: notifyToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushSubscriptionRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -1848,6 +2000,17 @@ components:
       - displayName
       - role
       - uid
+    MemberNotices:
+      type: object
+      properties:
+        business:
+          $ref: '#/components/schemas/PublicBusiness'
+        isSubscribed:
+          type: boolean
+          description: In any browser.
+      required:
+      - business
+      - isSubscribed
     ModuleChangesRequest:
       type: object
       properties:
@@ -1870,6 +2033,13 @@ components:
       - agenda
       - expenses
       - register
+    NoticePage:
+      type: object
+      properties:
+        url:
+          type: string
+      required:
+      - url
     OpeningHours:
       type: object
       properties:
@@ -2251,6 +2421,49 @@ components:
       - position
       - servicePointName
       - state
+    PushKey:
+      type: object
+      properties:
+        publicKey:
+          type: string
+          nullable: true
+          description: The VAPID public key, or null when notices are not configured.
+      required:
+      - publicKey
+    PushKeysRequest:
+      type: object
+      properties:
+        p256dh:
+          type: string
+          minLength: 1
+          maxLength: 88
+        auth:
+          type: string
+          minLength: 1
+          maxLength: 24
+      required:
+      - auth
+      - p256dh
+    PushSubscriptionRequest:
+      type: object
+      description: A browser's `PushSubscription.toJSON()`, and the language of its
+        notices.
+      properties:
+        endpoint:
+          type: string
+          minLength: 1
+          maxLength: 2048
+        keys:
+          $ref: '#/components/schemas/PushKeysRequest'
+        language:
+          enum:
+          - pt-BR
+          - en
+          type: string
+      required:
+      - endpoint
+      - keys
+      - language
     Queue:
       type: object
       properties:

@@ -20,6 +20,7 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "chamae.core",
     "chamae.accounts",
+    "chamae.notifications",
     "chamae.businesses",
     "chamae.queues",
     "chamae.board",
@@ -131,12 +132,25 @@ CELERY_BEAT_SCHEDULE = {
     for task_name, interval_seconds in {
         "chamae.accounts.tasks.send_pending_password_reset_emails": 60,
         "chamae.core.tasks.delete_expired_idempotency_records": 3600,
+        "chamae.notifications.tasks.delete_expired_subscriptions": 3600,
+        "chamae.notifications.tasks.deliver_pending_notices": 30,
         "chamae.queues.tasks.close_business_days": 60,
+        "chamae.queues.tasks.send_pending_ticket_notices": 30,
         "chamae.queues.tasks.erase_expired_ticket_data": 3600,
     }.items()
 }
 
 EMAIL_TIMEOUT = 10
+
+PUSH_SENDER = "chamae.notifications.senders.WebPushSender"
+# Regular expressions for the browsers' push services. A subscription names its own endpoint, so
+# this list is all that limits where the server posts.
+PUSH_ALLOWED_ORIGINS = [
+    r"https://fcm\.googleapis\.com",
+    r"https://updates\.push\.services\.mozilla\.com",
+    r"https://[a-z0-9-]+\.push\.apple\.com",
+    r"https://[a-z0-9-]+\.notify\.windows\.com",
+]
 
 LOGGING = {
     "version": 1,

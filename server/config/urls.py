@@ -14,4 +14,5 @@ urlpatterns = [
     path("api/v1/", include(api_patterns)),
     path("healthz", check_health),
     path("media/logos/<uuid:logo_id>.png", serve_logo),
+    path("", include("chamae.public.page_urls")),
 ]

@@ -2,9 +2,11 @@
 
 import environ
 
+from chamae.notifications.vapid import generate_private_key
 from config.base_settings import *  # noqa: F403
 from config.base_settings import (
     INSTALLED_APPS,
+    PUSH_ALLOWED_ORIGINS,
     REST_FRAMEWORK,
     SERVER_DIRECTORY,
     build_database_settings,
@@ -41,6 +43,14 @@ CELERY_BEAT_SCHEDULE_FILENAME = str(STATE_DIRECTORY / "beat-schedule")
 
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 DEFAULT_FROM_EMAIL = "Chamaê <chamae@localhost>"
+
+VAPID_KEY_FILE = STATE_DIRECTORY / "vapid-private-key"
+if not VAPID_KEY_FILE.exists():
+    VAPID_KEY_FILE.write_text(generate_private_key())
+VAPID_PRIVATE_KEY = env.str("VAPID_PRIVATE_KEY", default=VAPID_KEY_FILE.read_text())
+VAPID_SUBJECT = "mailto:chamae@example.com"
+# Tests run a mock push service on the loopback interface.
+PUSH_ALLOWED_ORIGINS = [*PUSH_ALLOWED_ORIGINS, r"http://127\.0\.0\.1:\d+"]
 
 ACCEPT_SUBSCRIPTION_REPORTS = True
 

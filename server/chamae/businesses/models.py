@@ -45,6 +45,8 @@ class Member(ArchivableModel):
     user = models.OneToOneField(User, models.RESTRICT, null=True, related_name="member")
     role = models.CharField(max_length=16, choices=Role)
     display_name = models.CharField(max_length=40)
+    # The credential of the member's notice page. It is created when first asked for.
+    notify_token = models.CharField(max_length=32, unique=True, null=True)
 
     class Meta:
         ordering = ["created_at"]

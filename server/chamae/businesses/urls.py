@@ -1,6 +1,6 @@
 from django.urls import path
 
-from chamae.businesses.views import business, catalog, logo, session, team
+from chamae.businesses.views import business, catalog, logo, notices, session, team
 
 urlpatterns = [
     path("auth/users", session.SignUpView.as_view()),
@@ -9,6 +9,7 @@ urlpatterns = [
     path("business", business.BusinessView.as_view()),
     path("business/logo", logo.LogoView.as_view()),
     path("subscription", business.SubscriptionView.as_view()),
+    path("notice-page", notices.NoticePageView.as_view()),
     path("members", team.MemberListView.as_view()),
     path("members/<uuid:member_id>", team.MemberView.as_view()),
     path("invites", team.InviteListView.as_view()),

@@ -15,16 +15,18 @@ from chamae.core.views import ApiView
 from chamae.queues.models import Queue, Ticket
 
 
-class PublicView(ApiView):
+class AnonymousView(ApiView):
     permission_classes = [AllowAny]
 
+    def get_throttles(self) -> list[BaseThrottle]:
+        return [PublicReadThrottle() if self.request.method == "GET" else PublicWriteThrottle()]
+
+
+class PublicView(AnonymousView):
     @property
     def queue(self) -> Queue:
         """The queue that the URL refers to, with its business loaded."""
         raise NotImplementedError
-
-    def get_throttles(self) -> list[BaseThrottle]:
-        return [PublicReadThrottle() if self.request.method == "GET" else PublicWriteThrottle()]
 
     def get_idempotency_scope_id(self) -> UUID:
         return self.queue.id

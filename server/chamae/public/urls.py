@@ -1,9 +1,13 @@
 from django.urls import path
 
-from chamae.public.views import tickets
+from chamae.public.views import notices, tickets
 
 urlpatterns = [
     path("queues/<slug:slug>", tickets.QueueDetailView.as_view()),
     path("queues/<slug:slug>/tickets", tickets.JoinView.as_view()),
     path("tickets/<slug:notify_token>", tickets.OwnTicketView.as_view()),
+    path("tickets/<slug:notify_token>/push-subscription", notices.TicketSubscriptionView.as_view()),
+    path("members/<slug:notify_token>", notices.MemberNoticesView.as_view()),
+    path("members/<slug:notify_token>/push-subscription", notices.MemberSubscriptionView.as_view()),
+    path("push-key", notices.PushKeyView.as_view()),
 ]

@@ -32,6 +32,8 @@ class Queue(ArchivableModel):
     next_number = models.PositiveIntegerField(default=1)
     next_priority_number = models.PositiveIntegerField(default=1)
     next_enqueue_sequence = models.PositiveBigIntegerField(default=1)
+    # When the last push subscription expires. Later ticket writes publish no notice task.
+    has_subscribers_until = models.DateTimeField(null=True)
 
     class Meta:
         ordering = ["order", "created_at"]
@@ -103,6 +105,8 @@ class Ticket(BaseModel):
     attendant = models.ForeignKey(Member, models.RESTRICT, null=True, related_name="+")
     notify_token = models.CharField(max_length=32, unique=True, default=generate_token)
     near_notified = models.BooleanField(default=False)
+    # Set by a call or a recall, and cleared once the "your turn" notice has been sent.
+    call_notice_pending = models.BooleanField(default=False)
     version = models.PositiveIntegerField(default=1)
     updated_at = models.DateTimeField(default=timezone.now)
 

@@ -5,7 +5,9 @@ from django.db.models import Q
 from django.utils import timezone
 
 from chamae.businesses.models import Business
+from chamae.core.jobs import enqueue_on_commit
 from chamae.queues.models import UNSERVED_STATES, Ticket, TicketEvent
+from chamae.queues.notices import filter_unnotified_tickets, send_queue_notices
 from chamae.queues.services.day_close import erase_priority_reasons, expire_business_tickets
 
 PERSONAL_DATA_RETENTION = timedelta(days=90)
@@ -26,3 +28,10 @@ def erase_expired_ticket_data() -> None:
     old_tickets = Ticket.objects.filter(day_key__lt=(now - PERSONAL_DATA_RETENTION).date())
     old_tickets.exclude(name="").update(name="", phone=None, priority_reason=None)
     TicketEvent.objects.filter(occurred_at__lt=now - EVENT_RETENTION).delete()
+
+
+@shared_task
+def send_pending_ticket_notices() -> None:
+    """Retry failed sends, and cover lost task messages and positions that time alone changed."""
+    for queue_id in filter_unnotified_tickets().values_list("queue_id", flat=True).distinct():
+        enqueue_on_commit(send_queue_notices, str(queue_id))

@@ -13,6 +13,7 @@ from chamae.accounts.models import DeviceToken, User
 from chamae.accounts.services import create_token, create_user, verify_password
 from chamae.businesses.access import find_member
 from chamae.businesses.models import Business, Invite, Member, Role, ServicePoint
+from chamae.businesses.services.notices import delete_member_subscriptions
 from chamae.businesses.services.settings import delete_logo_on_commit
 from chamae.businesses.subscription import TRIAL_DURATION
 from chamae.core.changes import publish_change
@@ -103,6 +104,7 @@ def remove_member(*, business: Business, member_id: UUID) -> None:
         raise ConflictError("owner_not_removable", "The owner can't be removed.")
     if member.user:
         member.user.tokens.all().delete()
+    delete_member_subscriptions(members=[member])
     member.save_changes(user=None, archived_at=timezone.now())
     publish_change(business.id)
 
@@ -114,6 +116,7 @@ def delete_account(*, user: User, password: str) -> None:
     member = find_member(user)
     if member and member.role == Role.OWNER:
         delete_logo_on_commit(member.business)
+        delete_member_subscriptions(members=member.business.members.all())
         Business.objects.filter(id=member.business_id).delete()
         publish_change(member.business_id)
     elif member:

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from chamae.core.changes import publish_change
 from chamae.queues.models import EventType, Ticket, TicketEvent, TicketState
+from chamae.queues.notices import schedule_queue_notices
 
 STATE_AFTER_UNDOABLE_EVENT: dict[str, TicketState] = {
     EventType.CALL: TicketState.CALLED,
@@ -13,6 +14,16 @@ STATE_AFTER_UNDOABLE_EVENT: dict[str, TicketState] = {
     EventType.SKIP: TicketState.WAITING,
     EventType.NO_SHOW: TicketState.NO_SHOW,
     EventType.GIVE_UP: TicketState.GAVE_UP,
+}
+
+# The changes that call a ticket, or can move one closer to its turn.
+NOTICE_EVENT_TYPES = {
+    EventType.CALL,
+    EventType.RECALL,
+    EventType.SKIP,
+    EventType.GIVE_UP,
+    EventType.UNDO,
+    EventType.EDIT,
 }
 
 
@@ -23,6 +34,8 @@ def save_ticket_change(ticket: Ticket, event_type: EventType, **changes: Any) ->
         previous_values = {name: ticket.serializable_value(name) for name in changes}
     ticket.save_changes(**changes, version=ticket.version + 1, updated_at=timezone.now())
     record_ticket_event(ticket, event_type, previous_values)
+    if event_type in NOTICE_EVENT_TYPES:
+        schedule_queue_notices(ticket.queue)
     return ticket
 
 

@@ -1,0 +1,15 @@
+from django.urls import path
+
+from chamae.public.pages import serve_page
+
+PAGE_NAMES_BY_ROUTE = {
+    "q/<str:slug>": "join",
+    "t/<str:notify_token>": "ticket",
+    "n/<str:notify_token>": "notices",
+    "privacy": "privacy",
+}
+
+urlpatterns = [
+    path(route, serve_page, {"page_name": page_name})
+    for route, page_name in PAGE_NAMES_BY_ROUTE.items()
+]
