@@ -58,6 +58,13 @@ export default defineConfig({
     // The Content Security Policy allows no data: URL for scripts, fonts or media.
     assetsInlineLimit: 0,
     modulePreload: { polyfill: false },
-    rolldownOptions: { input: pageEntries },
+    rolldownOptions: {
+      input: { ...pageEntries, serviceWorker: join(webDirectory, 'src/push/serviceWorker.ts') },
+      output: {
+        // A service worker needs a stable URL, and controls only the paths below its own.
+        entryFileNames: ({ name }) =>
+          name === 'serviceWorker' ? 'service-worker.js' : 'assets/[name]-[hash].js',
+      },
+    },
   },
 });

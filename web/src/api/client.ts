@@ -1,5 +1,6 @@
 import type { paths } from '../../../common/api/schema';
 
+export const API_BASE_PATH = '/api/v1';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -58,7 +59,7 @@ function buildUrl(template: string, { path = {}, query }: UntypedOptions): strin
   const pathname = template.replace(/{(\w+)}/g, (_, name: string) =>
     encodeURIComponent(path[name] ?? ''),
   );
-  return query ? `${pathname}?${new URLSearchParams(query)}` : pathname;
+  return `${API_BASE_PATH}${pathname}${query ? `?${new URLSearchParams(query)}` : ''}`;
 }
 
 export function createAuthorizationHeader(bearerToken?: string): Record<string, string> {

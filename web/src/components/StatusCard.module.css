@@ -19,6 +19,15 @@
   background: var(--card);
 }
 
+.caption {
+  margin-bottom: 4px;
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+  font-weight: 800;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+
 .text {
   margin-top: 8px;
   color: var(--text-secondary);

@@ -7,6 +7,8 @@ import { getToneClass, type Tone } from './tone';
 export interface StatusCardProps {
   icon: LucideIcon;
   tone?: Tone;
+  /** A small line above the title. */
+  caption?: string;
   title: string;
   text: string;
   /** The action, if there is one. */
@@ -14,7 +16,8 @@ export interface StatusCardProps {
 }
 
 /** A hero card for an empty, finished or failed state: icon, title, one sentence, one action. */
-export function StatusCard({ icon: Icon, tone = 'brand', title, text, children }: StatusCardProps) {
+export function StatusCard(props: StatusCardProps) {
+  const { icon: Icon, tone = 'brand', caption, title, text, children } = props;
   return (
     <Card isHero>
       <div class={styles.status} role="status">
@@ -23,6 +26,7 @@ export function StatusCard({ icon: Icon, tone = 'brand', title, text, children }
             <Icon size={32} />
           </span>
         </span>
+        {caption && <p class={styles.caption}>{caption}</p>}
         <CardTitle>{title}</CardTitle>
         <p class={styles.text}>{text}</p>
       </div>

@@ -1,0 +1,103 @@
+import { Clock, Users } from 'lucide-preact';
+import { useState } from 'preact/hooks';
+import { formatWaitRange } from '../../../../common/format';
+import { callApi } from '../../api/client';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, CardTitle } from '../../components/Card';
+import { TextField } from '../../components/Fields';
+import { useMutation } from '../../hooks/useMutation';
+import { LunchBanner } from '../../queue/Availability';
+import {
+  describeJoinError,
+  describeNameError,
+  describePhoneError,
+} from '../../queue/customerErrors';
+import { queueMessages } from '../../queue/messages';
+import { PriorityFields, type PriorityValue } from '../../queue/PriorityFields';
+import { saveTicket } from '../../queue/savedTickets';
+import type { PublicQueue } from '../../queue/useQueueStream';
+import styles from './JoinForm.module.css';
+import { messages } from './messages';
+
+interface JoinValues extends PriorityValue {
+  name: string;
+  phone: string;
+}
+
+async function joinQueue(slug: string, body: JoinValues, idempotencyKey: string): Promise<void> {
+  const { notifyToken } = await callApi('post', '/public/queues/{slug}/tickets', {
+    path: { slug },
+    body,
+    idempotencyKey,
+  });
+  saveTicket(slug, notifyToken);
+  location.replace(`/t/${notifyToken}`);
+  // Stays pending until the page unloads, so a tap during the navigation takes no second ticket.
+  await new Promise(() => {});
+}
+
+export function JoinForm({ queue }: { queue: PublicQueue }) {
+  const [values, setValues] = useState<JoinValues>({ name: '', phone: '', priority: false });
+  const [reasonError, setReasonError] = useState<string>();
+  const { mutate, isPending, error } = useMutation((body: JoinValues, idempotencyKey) =>
+    joinQueue(queue.publicSlug, body, idempotencyKey),
+  );
+  const updateValues = (change: Partial<JoinValues>) =>
+    setValues((current) => ({ ...current, ...change }));
+
+  const nameError = describeNameError(error);
+  const phoneError = describePhoneError(error);
+  const hasFieldError = Boolean(nameError ?? phoneError);
+
+  function handleSubmit(event: Event): void {
+    event.preventDefault();
+    const isReasonMissing = values.priority && !values.priorityReason;
+    setReasonError(isReasonMissing ? queueMessages.reasonRequired : undefined);
+    if (!isReasonMissing) {
+      mutate(values);
+    }
+  }
+
+  return (
+    <form noValidate onSubmit={handleSubmit}>
+      <Card isHero>
+        <div>
+          <CardTitle>{messages.title}</CardTitle>
+          <span class={styles.chip}>
+            <Users size={14} /> {messages.waitingCount(queue.waitingCount)}
+          </span>
+          {queue.estimate && (
+            <span class={styles.chip}>
+              <Clock size={14} /> {formatWaitRange(queue.estimate)} min
+            </span>
+          )}
+        </div>
+        <LunchBanner queue={queue} />
+        <TextField
+          label={queueMessages.name}
+          autocomplete="name"
+          autocapitalize="words"
+          value={values.name}
+          onChange={(name) => updateValues({ name })}
+          error={nameError}
+        />
+        <TextField
+          label={queueMessages.phone}
+          isOptional
+          type="tel"
+          autocomplete="tel-national"
+          placeholder="(00) 00000-0000"
+          value={values.phone}
+          onChange={(phone) => updateValues({ phone })}
+          error={phoneError}
+        />
+        <PriorityFields value={values} onChange={updateValues} error={reasonError} />
+        {error && !hasFieldError && <Banner tone="danger">{describeJoinError(error)}</Banner>}
+        <Button type="submit" isBusy={isPending}>
+          {messages.submit}
+        </Button>
+      </Card>
+    </form>
+  );
+}

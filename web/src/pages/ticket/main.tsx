@@ -1,0 +1,4 @@
+import { getPathParameter, renderPage } from '../../renderPage';
+import { TicketPage } from './TicketPage';
+
+renderPage(<TicketPage notifyToken={getPathParameter()} />);
