@@ -1,5 +1,3 @@
-from typing import ClassVar
-
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.db.models.functions import Lower
@@ -14,7 +12,7 @@ class User(BaseModel, AbstractBaseUser):
     email = models.EmailField(unique=True)
     display_name = models.CharField(max_length=40)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects = BaseUserManager["User"]()
 
     class Meta:
         constraints = [
@@ -28,7 +26,7 @@ class DeviceToken(Token):
     """One signed-in device. `key` is the SHA-256 digest of the bearer token."""
 
     key = models.CharField(max_length=64, primary_key=True)
-    user = models.ForeignKey(User, models.CASCADE, related_name="tokens")  # type: ignore[assignment]
+    user = models.ForeignKey(User, models.CASCADE, related_name="tokens")
 
 
 class PasswordReset(BaseModel):

@@ -39,7 +39,7 @@ class OpeningHoursSerializer(serializers.Serializer[Any]):
         for field_name in ("weekday", "open", "close"):
             if field_name not in attrs:
                 raise FieldError(field_name, "required", "This field is required.")
-        hours = {"lunch_start": None, "lunch_end": None, **attrs}
+        hours: dict[str, Any] = {"lunch_start": None, "lunch_end": None, **attrs}
         lunch_times = [hours["lunch_start"], hours["lunch_end"]]
         if any(lunch_times) and not all(lunch_times):
             raise FieldError("lunch_end", "lunch_incomplete", "Lunch needs a start and an end.")
@@ -98,7 +98,7 @@ class PublicBusinessSerializer(serializers.Serializer[Any]):
 
 class BusinessSerializer(PublicBusinessSerializer):
     id = serializers.UUIDField()
-    modules = ModulesSerializer(source="*")  # type: ignore[assignment]
+    modules = ModulesSerializer(source="*")
     voice_on = serializers.BooleanField()
     opening_hours = OpeningHoursSerializer(many=True)
     subscription = SubscriptionSerializer(source="*")

@@ -63,6 +63,7 @@ def idempotent(render_replay: ReplayRenderer | None = None) -> Callable[[Handler
             body = render_replay(view, cast(UUID, record.resource_id)) if render_replay else None
             return Response(body, status=record.status_code)
 
+        handle.is_idempotent = True  # type: ignore[attr-defined]
         return cast(HandlerT, extend_schema(parameters=[HEADER_PARAMETER])(handle))
 
     return decorate

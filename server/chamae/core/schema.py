@@ -1,3 +1,4 @@
+import inspect
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
@@ -18,6 +19,10 @@ class ErrorResponseSerializer(serializers.Serializer[Any]):
 
 class ApiSchema(AutoSchema):
     """Adds the one error shape to every operation."""
+
+    def get_description(self) -> str:  # type: ignore[override]
+        """Use only the handler's docstring: a class docstring describes the code, not the API."""
+        return inspect.getdoc(getattr(self.view, self.method.lower())) or ""
 
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         error_response = self._get_response_for_code(ErrorResponseSerializer, "4XX")  # type: ignore[no-untyped-call]

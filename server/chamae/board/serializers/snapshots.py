@@ -17,9 +17,8 @@ from chamae.businesses.serializers import (
 from chamae.queues.models import TicketSource
 
 
+# The fields of a `QueueState` that every audience gets.
 class QueueSummarySerializer(serializers.Serializer[Any]):
-    """The fields of a `QueueState` that every audience gets."""
-
     id = serializers.UUIDField(source="queue.id")
     name = serializers.CharField(source="queue.name")
     public_slug = serializers.CharField(source="queue.public_slug")

@@ -11,9 +11,8 @@ class WaitEstimateSerializer(serializers.Serializer[Any]):
     max_minutes = serializers.IntegerField()
 
 
+# Anybody may read these fields, so none may hold personal data.
 class PublicTicketSerializer(serializers.Serializer[Any]):
-    """What anybody may know about a ticket. It holds no personal data."""
-
     id = serializers.UUIDField()
     code = serializers.CharField()
     state = serializers.ChoiceField(TicketState.choices)

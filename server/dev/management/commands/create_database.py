@@ -18,8 +18,9 @@ class Command(BaseCommand):
         parameters = get_connection_parameters()
         database_name = parameters["dbname"]
         identifier = sql.Identifier(database_name)
+        parameters["dbname"] = "postgres"
         try:
-            with psycopg.connect(**parameters | {"dbname": "postgres"}, autocommit=True) as admin:
+            with psycopg.connect(**parameters, autocommit=True) as admin:
                 if recreate:
                     admin.execute(sql.SQL("DROP DATABASE IF EXISTS {} (FORCE)").format(identifier))
                 matches = admin.execute("SELECT FROM pg_database WHERE datname=%s", [database_name])
