@@ -4,8 +4,13 @@ import { METRO_PORT, SERVER_PORT } from './environment';
 import { isPortListening } from './prerequisites';
 import { exitWithError, runCommand } from './processes';
 
+const DEBUG_APP_SERVER_PORT = 8000;
+
 /** `cliArguments` go to the React Native CLI, for example `--device`. */
 async function runDebugApp(platform: string | undefined, cliArguments: string[]): Promise<void> {
+  if (SERVER_PORT !== DEBUG_APP_SERVER_PORT) {
+    exitWithError(`dev/index.js connects to port ${DEBUG_APP_SERVER_PORT}: unset SERVER_PORT.`);
+  }
   if (!(await isPortListening(SERVER_PORT))) {
     exitWithError(`No server is on port ${SERVER_PORT}: run "npm run dev" in another terminal.`);
   }
