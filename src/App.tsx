@@ -6,12 +6,17 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { AdaptersContext, type Adapters } from './adapters';
+import { ScreenBannerContext } from './components';
+import { AnnouncementListener } from './components/system/AnnouncementListener';
 import { AppearanceProvider } from './components/system/AppearanceProvider';
+import { ConnectionBanner } from './components/system/ConnectionBanner';
 import { ErrorBoundary } from './components/system/ErrorBoundary';
 import { LiveUpdates } from './components/system/LiveUpdates';
 import { ToastHost } from './components/system/ToastHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createAppStore } from './store';
+
+const CONNECTION_BANNER = <ConnectionBanner />;
 
 interface AppProps {
   adapters: Adapters;
@@ -32,7 +37,10 @@ export function App({ adapters, serverUrl }: AppProps) {
               <AppearanceProvider>
                 <ErrorBoundary>
                   <LiveUpdates />
-                  <RootNavigator />
+                  <AnnouncementListener />
+                  <ScreenBannerContext value={CONNECTION_BANNER}>
+                    <RootNavigator />
+                  </ScreenBannerContext>
                 </ErrorBoundary>
                 <ToastHost />
               </AppearanceProvider>

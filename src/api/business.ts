@@ -10,7 +10,7 @@ export const businessApi = baseApi.injectEndpoints({
       query: () => ({ url: '/business' }),
       providesTags: ['Business'],
     }),
-    updateBusiness: build.mutation<Business, Schemas['PatchedBusinessRequest']>({
+    updateBusiness: build.mutation<Business, Schemas['PatchedBusinessUpdateRequest']>({
       query: (body) => ({ method: 'PATCH', url: '/business', body }),
       invalidatesTags: invalidateOnSuccess('Business', 'Board'),
     }),

@@ -19,6 +19,14 @@ export const queuesApi = baseApi.injectEndpoints({
       query: ({ id, ...body }) => ({ method: 'PATCH', url: `/queues/${id}`, body }),
       invalidatesTags,
     }),
+    pauseQueue: build.mutation<Queue, { id: string } & Schemas['QueuePauseRequest']>({
+      query: ({ id, ...body }) => ({ method: 'POST', url: `/queues/${id}/pause`, body }),
+      invalidatesTags,
+    }),
+    reorderQueues: build.mutation<void, Schemas['QueueOrderRequest']>({
+      query: (body) => ({ method: 'POST', url: '/queues/reorder', body }),
+      invalidatesTags,
+    }),
     deleteQueue: build.mutation<void, string>({
       query: (id) => ({ method: 'DELETE', url: `/queues/${id}` }),
       invalidatesTags,
@@ -30,5 +38,7 @@ export const {
   useGetQueuesQuery,
   useCreateQueueMutation,
   useUpdateQueueMutation,
+  usePauseQueueMutation,
+  useReorderQueuesMutation,
   useDeleteQueueMutation,
 } = queuesApi;

@@ -1,13 +1,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Ticket } from '../api/tickets';
+
 /** The areas of the drawer. Each has a row in `DRAWER_ITEMS`. */
 export type DrawerParamList = {
   Board: undefined;
 };
 
 /** The screens that open above the drawer. Each has a row in `STACK_SCREENS`. */
-export type MemberStackParamList = {};
+export type MemberStackParamList = {
+  AddTicket: { queueId: string; queueName: string };
+  EditTicket: { ticket: Ticket };
+  Outbox: undefined;
+};
 
 export type RootStackParamList = MemberStackParamList & {
   SignIn: undefined;

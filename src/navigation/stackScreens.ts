@@ -1,7 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { AccessRule } from './access';
+import { AddTicketScreen } from '../screens/board/AddTicketScreen';
+import { EditTicketScreen } from '../screens/board/EditTicketScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { ALL_ROLES, type AccessRule } from './access';
 import type { MemberStackParamList, StackScreenProps } from './routes';
 
 type StackScreen = {
@@ -13,4 +16,8 @@ type StackScreen = {
 }[keyof MemberStackParamList];
 
 /** The screens that open above the drawer. */
-export const STACK_SCREENS: readonly StackScreen[] = [];
+export const STACK_SCREENS: readonly StackScreen[] = [
+  { name: 'AddTicket', component: AddTicketScreen, roles: ALL_ROLES },
+  { name: 'EditTicket', component: EditTicketScreen, roles: ALL_ROLES },
+  { name: 'Outbox', component: OutboxScreen, roles: ALL_ROLES },
+];

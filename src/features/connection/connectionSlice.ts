@@ -30,6 +30,7 @@ export const connectionSlice = createSlice({
     },
   },
   selectors: {
+    selectIsOnline: (state) => state.status === 'online',
     selectIsOffline: (state) => state.status === 'offline',
     selectClockOffsetMs: (state) => state.clockOffsetMs,
     selectUnansweredRequestCount: (state) => state.unansweredRequestCount,
@@ -38,5 +39,9 @@ export const connectionSlice = createSlice({
 
 export const { connectionStatusChanged, clockOffsetMeasured, requestUnanswered } =
   connectionSlice.actions;
-export const { selectIsOffline, selectClockOffsetMs, selectUnansweredRequestCount } =
-  connectionSlice.selectors;
+export const {
+  selectIsOnline,
+  selectIsOffline,
+  selectClockOffsetMs,
+  selectUnansweredRequestCount,
+} = connectionSlice.selectors;

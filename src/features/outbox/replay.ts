@@ -5,7 +5,7 @@ import { baseApi } from '../../api/baseApi';
 import type { ApiResult } from '../../api/client';
 import { isOutcomeUnknown, isServerFailure, NETWORK_ERROR, type ApiError } from '../../api/errors';
 import type { AppDispatch, AppThunk, RootState } from '../../store';
-import { connectionStatusChanged, selectIsOffline } from '../connection/connectionSlice';
+import { connectionStatusChanged, selectIsOnline } from '../connection/connectionSlice';
 import {
   entryFailed,
   entryRemoved,
@@ -65,7 +65,7 @@ const replayEntry =
   };
 
 function selectNextEntry(state: RootState): OutboxEntry | undefined {
-  return selectIsOffline(state) ? undefined : selectPendingEntries(state)[0];
+  return selectIsOnline(state) ? selectPendingEntries(state)[0] : undefined;
 }
 
 /** Sends the signed-in user's pending entries one at a time, oldest first. */

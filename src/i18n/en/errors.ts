@@ -39,4 +39,9 @@ export const errors: Translation<typeof source> = {
   request_too_large: 'The file is too large.',
   invalid_timezone: 'Choose another time zone.',
   limit_reached: 'You have reached the limit. Delete an item first.',
+  storage_failed: "Couldn't save on this device. Free some space and try again.",
+  invalid_phone: 'Check the phone: area code and number, 10 or 11 digits.',
+  phone_missing_area_code: 'Include the area code, as in (11) 91234-5678.',
+  joined_on_earlier_day: 'This ticket is from a day that has ended.',
+  duplicate_id: 'This entry was already sent.',
 };

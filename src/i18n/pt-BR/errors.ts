@@ -36,4 +36,9 @@ export const errors = {
   request_too_large: 'O arquivo é grande demais.',
   invalid_timezone: 'Escolha outro fuso horário.',
   limit_reached: 'Você chegou ao limite. Exclua um item antes.',
+  storage_failed: 'Não foi possível salvar neste aparelho. Libere espaço e tente de novo.',
+  invalid_phone: 'Confira o telefone: DDD e número, com 10 ou 11 dígitos.',
+  phone_missing_area_code: 'Inclua o DDD, como em (11) 91234-5678.',
+  joined_on_earlier_day: 'Esta senha é de um dia que já terminou.',
+  duplicate_id: 'Este lançamento já foi enviado.',
 };

@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  buildCallSentence,
+  buildJoinSentence,
+  createAnnouncementQueue,
+  createEventFilter,
+} from '../../../common/announcements';
+import { useAdapters, type SoundName } from '../../adapters';
+import { boardApi, type BoardEvent, type BoardSnapshot } from '../../api/board';
+import { selectSignedInUserId } from '../../features/auth';
+import { selectPreferences } from '../../features/preferences';
+import { useAppSelector } from '../../store';
+
+const SPEECH_LANGUAGE_TAGS = { 'pt-BR': 'pt-BR', en: 'en-US' };
+
+function BusinessAnnouncer({ board }: { board: BoardSnapshot }): null {
+  const { speech, soundPlayer } = useAdapters();
+  const language = useTranslation().i18n.language === 'en' ? 'en' : 'pt-BR';
+  const { isJoinSoundOn, isJoinerNameSpoken } = useAppSelector(selectPreferences);
+  const filterNewEvents = useMemo(() => createEventFilter(), []);
+  const queue = useMemo(() => createAnnouncementQueue(() => speech.stop()), [speech]);
+
+  const announceEvent = useEffectEvent((event: BoardEvent) => {
+    const playSound = (soundName: SoundName) => queue.enqueue(() => soundPlayer.play(soundName));
+    const speakText = (text: string) =>
+      queue.enqueue(() => speech.speak(text, SPEECH_LANGUAGE_TAGS[language]));
+
+    switch (event.type) {
+      case 'join':
+        if (isJoinSoundOn) {
+          playSound('join');
+        }
+        if (isJoinerNameSpoken) {
+          speakText(buildJoinSentence(event.name, language));
+        }
+        break;
+      case 'call':
+      case 'recall':
+        if (board.business.voiceOn && event.code) {
+          const queueName = board.queues.length > 1 ? event.queueName : null;
+          playSound('call');
+          speakText(buildCallSentence({ ...event, code: event.code, queueName }, language));
+        }
+        break;
+    }
+  });
+
+  useEffect(() => {
+    for (const event of filterNewEvents(board)) {
+      announceEvent(event);
+    }
+  }, [board, filterNewEvents]);
+
+  useEffect(() => () => queue.clear(), [queue]);
+
+  return null;
+}
+
+/** Plays and speaks joins and calls, whichever screen is open. Mount it once. */
+export function AnnouncementListener() {
+  const userId = useAppSelector(selectSignedInUserId);
+  const board = boardApi.endpoints.getBoard.useQueryState().currentData;
+  // Event sequences are comparable only within one business.
+  return userId && board ? <BusinessAnnouncer key={board.business.id} board={board} /> : null;
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import type { BoardQueue } from '../../api/board';
+import { Button, IconButton, screenStyles } from '../../components';
+import { useIsOffline } from '../../features/connection';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { getWaitingTickets } from './boardModel';
+import type { TicketActions } from './useTicketActions';
+
+export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: TicketActions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { isBusy, runGuarded } = useGuardedAction();
+
+  const [nextTicket] = getWaitingTickets(queue);
+  const callLabel = [t('board.callNext'), nextTicket?.code].filter(Boolean).join(' · ');
+
+  return (
+    <>
+      <IconButton
+        icon={UserPlus}
+        label={t('board.form.addTitle')}
+        variant="outline"
+        size="large"
+        onPress={() =>
+          navigation.navigate('AddTicket', { queueId: queue.id, queueName: queue.name })
+        }
+      />
+      <Button
+        label={isOffline ? t('errors.network_error') : callLabel}
+        icon={isOffline ? WifiOff : Megaphone}
+        size="large"
+        isDisabled={isOffline}
+        isLoading={isBusy}
+        style={screenStyles.mainAction}
+        onPress={() => runGuarded(() => actions.callNext(queue.id))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { formatWaitRange } from '../../../common/format';
+import type { BoardQueue } from '../../api/board';
+import { addTicketWrite, type Ticket } from '../../api/tickets';
+import { EmptyState, PullToRefresh, screenStyles, SectionLabel, Text } from '../../components';
+import { usePendingEntries } from '../../features/outbox';
+import { spacing } from '../../theme';
+import { getWaitingTickets } from './boardModel';
+import { PendingTicketRow, TicketRow } from './TicketRow';
+
+interface Section {
+  key: 'priority' | 'regular' | 'pending';
+  data: (Ticket | Pick<Ticket, 'id' | 'name'>)[];
+}
+
+function useSections(queue: BoardQueue): Section[] {
+  const waitingTickets = getWaitingTickets(queue);
+  // The stream may deliver a ticket whose response was lost, before its entry leaves the outbox.
+  const pendingTickets = usePendingEntries(addTicketWrite)
+    .map((entry) => entry.args)
+    .filter(
+      ({ id, queueId }) =>
+        queueId === queue.id && !queue.tickets.some((ticket) => ticket.id === id),
+    );
+  const sections: Section[] = [
+    { key: 'priority', data: waitingTickets.filter((ticket) => ticket.priority) },
+    { key: 'regular', data: waitingTickets.filter((ticket) => !ticket.priority) },
+    { key: 'pending', data: pendingTickets },
+  ];
+  return sections.filter((section) => section.data.length > 0);
+}
+
+interface WaitingListProps {
+  queue: BoardQueue;
+  header: ReactElement;
+  /** Must keep its identity between renders, or every row re-renders. */
+  onOpenMenu(ticketId: string): void;
+  onOpenQueueSheet(): void;
+  onRefresh(): unknown;
+}
+
+export function WaitingList({
+  queue,
+  header,
+  onOpenMenu,
+  onOpenQueueSheet,
+  onRefresh,
+}: WaitingListProps) {
+  const { t } = useTranslation();
+  const sections = useSections(queue);
+  const lastWaitingSection = sections.filter(({ key }) => key !== 'pending').pop();
+  const estimateLabel = queue.estimate && (
+    <Text variant="hint" color="textSecondary">
+      {t('board.estimate', { range: formatWaitRange(queue.estimate) })}
+    </Text>
+  );
+
+  return (
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={15}
+      contentContainerStyle={screenStyles.content}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Coffee}
+          title={t('board.empty.title')}
+          message={t('board.empty.message')}
+          action={{ label: t('board.empty.action'), icon: Link, onPress: onOpenQueueSheet }}
+        />
+      }
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionLabel
+            label={`${t(`board.sections.${section.key}`)} · ${section.data.length}`}
+            trailing={section.key === lastWaitingSection?.key && estimateLabel}
+          />
+        </View>
+      )}
+      renderItem={({ item, index, section }) => {
+        const edges = { isFirst: index === 0, isLast: index === section.data.length - 1 };
+        return 'code' in item ? (
+          <TicketRow {...edges} ticket={item} onPress={onOpenMenu} />
+        ) : (
+          <PendingTicketRow {...edges} name={item.name} />
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ sectionHeader: { marginBottom: spacing.sm } });
