@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "chamae.notifications",
     "chamae.businesses",
     "chamae.queues",
+    "chamae.registers",
     "chamae.board",
     "chamae.public",
 ]

@@ -3,6 +3,7 @@ export { board } from './board';
 export { branding } from './branding';
 export { common } from './common';
 export { errors } from './errors';
+export { money } from './money';
 export { navigation } from './navigation';
 export { onboarding } from './onboarding';
 export { outbox } from './outbox';

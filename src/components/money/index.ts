@@ -1,0 +1,4 @@
+export * from './amountSchema';
+export * from './MoneyField';
+export * from './PaymentMethodPicker';
+export * from './paymentMethods';
