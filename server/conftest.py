@@ -3,6 +3,7 @@ import time_machine
 from django.core.cache import cache
 
 from chamae.queues.services.queues import create_queue
+from dev.fake_push import FakePushSender
 from tests.support import factories
 from tests.support.clients import ApiClient, create_client
 from tests.support.clock import sao_paulo_time
@@ -68,6 +69,13 @@ def owner_client(owner):
 @pytest.fixture
 def attendant_client(attendant):
     return create_client(attendant.user)
+
+
+@pytest.fixture
+def push_sender():
+    FakePushSender.reset()
+    yield FakePushSender
+    FakePushSender.reset()
 
 
 @pytest.fixture
