@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { FakeXmlHttpRequest } from '../fakeServer/FakeXmlHttpRequest';
+
+// axios looks for XMLHttpRequest when it is first imported.
+Object.assign(globalThis, { XMLHttpRequest: FakeXmlHttpRequest });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );

@@ -21,6 +21,7 @@ export const outbox: Translation<typeof source> = {
   discard: {
     title: 'Discard this entry?',
     message: '"{{title}}" will be deleted from this device and never sent.',
-    confirm: 'Discard',
+    action: 'Discard',
+    confirm: 'Discard entry',
   },
 };

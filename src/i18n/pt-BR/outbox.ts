@@ -18,6 +18,7 @@ export const outbox = {
   discard: {
     title: 'Descartar lançamento?',
     message: '"{{title}}" será apagado deste aparelho e não será enviado.',
-    confirm: 'Descartar',
+    action: 'Descartar',
+    confirm: 'Descartar lançamento',
   },
 };

@@ -45,7 +45,7 @@ export function OutboxEntryCard({ entry, timeZone, onRetry, onDiscard }: OutboxE
               onPress={() => onRetry(entry)}
             />
             <Button
-              label={t('outbox.discard.confirm')}
+              label={t('outbox.discard.action')}
               variant="dangerLink"
               onPress={() => onDiscard(entry)}
             />

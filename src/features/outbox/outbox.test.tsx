@@ -1,0 +1,220 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { addTicketAtCounter, getVisibleCodes } from '../../../dev/jest/board';
+import {
+  advanceTime,
+  pressButton,
+  renderSignedInApp,
+  restartApp,
+  signIn,
+  startFakeServer,
+} from '../../../dev/jest/renderApp';
+
+const ADD_ROUTE = 'POST /queues/:id/tickets';
+const MAX_BACKOFF_MS = 30_000;
+
+async function openBoard() {
+  const context = startFakeServer();
+  const { server, business, owner } = context;
+  return {
+    ...context,
+    adapters: await renderSignedInApp(owner),
+    listTickets: () => business.listTickets().map(({ code, name }) => `${code} ${name}`),
+    countRequests: (route) => server.requests.filter((request) => request.route === route).length,
+    async addTicketsOffline(...names: string[]) {
+      server.setReachable(false);
+      for (const name of names) {
+        await addTicketAtCounter(name);
+      }
+    },
+    async restoreConnection() {
+      server.setReachable(true);
+      await advanceTime(MAX_BACKOFF_MS);
+    },
+  };
+}
+
+test('a ticket added offline shows as pending', async () => {
+  const { addTicketsOffline } = await openBoard();
+
+  await addTicketsOffline('Ana');
+
+  expect(screen.getByText('Offline · 1 entry waiting to be sent')).toBeVisible();
+  expect(screen.getByText('Gets a code once it is sent')).toBeVisible();
+});
+
+test('writes made offline survive a restart and replay once, in order', async () => {
+  const board = await openBoard();
+  await board.addTicketsOffline('Ana', 'Bia', 'Caio');
+
+  await restartApp(board.adapters);
+  await board.restoreConnection();
+
+  expect(board.listTickets()).toEqual(['A001 Ana', 'A002 Bia', 'A003 Caio']);
+  expect(board.countRequests(ADD_ROUTE)).toBe(3);
+  expect(screen.queryByText(/waiting to be sent/i)).toBeNull();
+});
+
+test('a ticket added offline keeps its entry time', async () => {
+  const board = await openBoard();
+  await board.addTicketsOffline('Ana');
+  board.business.addTicket({ name: 'Bia' });
+
+  await board.restoreConnection();
+
+  expect(board.listTickets()).toEqual(['A002 Ana', 'A001 Bia']);
+});
+
+test('a response lost after the commit creates no duplicate', async () => {
+  const board = await openBoard();
+  board.server.setFault(ADD_ROUTE, { type: 'dropResponse' }, 2);
+
+  await addTicketAtCounter('Ana');
+  await advanceTime(MAX_BACKOFF_MS);
+
+  expect(board.countRequests(ADD_ROUTE)).toBe(3);
+  expect(board.listTickets()).toEqual(['A001 Ana']);
+  expect(screen.queryByText(/entry/)).toBeNull();
+});
+
+test('a refused write stays visible and does not block later ones', async () => {
+  const board = await openBoard();
+  await board.addTicketsOffline('Ana', 'Bia');
+  board.server.setFault(ADD_ROUTE, { type: 'refuse', status: 409, code: 'day_blocked' }, 1);
+
+  await board.restoreConnection();
+  await pressButton('1 entry not sent');
+
+  expect(board.listTickets()).toEqual(['A001 Bia']);
+  expect(screen.getByText('New ticket · Ana · Corte')).toBeVisible();
+  expect(screen.getByText('No service today')).toBeVisible();
+});
+
+describe('a failed entry', () => {
+  async function openFailedEntry() {
+    const board = await openBoard();
+    await board.addTicketsOffline('Ana');
+    board.server.setFault(ADD_ROUTE, { type: 'refuse', status: 409, code: 'queue_full' }, 1);
+    await board.restoreConnection();
+    await pressButton('1 entry not sent');
+    return board;
+  }
+
+  test('can be retried', async () => {
+    const { listTickets } = await openFailedEntry();
+
+    await pressButton('Try again');
+
+    expect(listTickets()).toEqual(['A001 Ana']);
+  });
+
+  test('can be discarded', async () => {
+    const { listTickets } = await openFailedEntry();
+
+    await pressButton('Discard');
+    await pressButton('Discard entry');
+
+    expect(screen.getByText('Everything is sent')).toBeVisible();
+    expect(listTickets()).toEqual([]);
+  });
+});
+
+test('a server failure is retried five times, and then the entry fails', async () => {
+  const board = await openBoard();
+  await board.addTicketsOffline('Ana');
+  board.server.setFault(ADD_ROUTE, { type: 'refuse', status: 500, code: 'error' });
+
+  await board.restoreConnection();
+  await advanceTime(2 * MAX_BACKOFF_MS);
+
+  expect(board.countRequests(ADD_ROUTE)).toBe(6);
+  expect(screen.getByText('1 entry not sent')).toBeVisible();
+});
+
+test('a throttled write is retried until it succeeds', async () => {
+  const board = await openBoard();
+  board.server.setFault(ADD_ROUTE, { type: 'refuse', status: 429, code: 'throttled' }, 8);
+
+  await addTicketAtCounter('Ana');
+  await advanceTime(4 * MAX_BACKOFF_MS);
+
+  expect(board.listTickets()).toEqual(['A001 Ana']);
+});
+
+test('a late ticket action does not change a ticket that another device has moved', async () => {
+  const { server, business } = await openBoard();
+  const ticket = business.addTicket({ name: 'Ana' });
+  await advanceTime();
+  await pressButton(/Call next/);
+  server.setFault('POST /tickets/:id/arrived', { type: 'dropRequest' });
+  await pressButton('Arrived');
+
+  business.moveTicket(ticket.id, 'skip');
+  business.callNextTicket({ servicePointId: business.servicePoints[1].id });
+  server.clearFaults();
+  await advanceTime(MAX_BACKOFF_MS);
+
+  expect(business.listTickets()[0].state).toBe('called');
+  expect(screen.getByText('1 entry not sent')).toBeVisible();
+});
+
+test('a write that the device cannot store is not confirmed', async () => {
+  const board = await openBoard();
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await board.addTicketsOffline('Ana');
+  setItem.mockRestore();
+  logError.mockRestore();
+
+  expect(screen.getByText(/Couldn't save on this device/)).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana');
+});
+
+describe('after a 401', () => {
+  async function expireSessionWithPendingWrite() {
+    const board = await openBoard();
+    board.business.addTicket({ name: 'Ana' });
+    await board.addTicketsOffline('Bia');
+    board.server.revokeTokens(board.owner);
+    await board.restoreConnection();
+    return board;
+  }
+
+  test('the same user finds the cache and the outbox', async () => {
+    const { server, owner } = await expireSessionWithPendingWrite();
+    server.setFault('GET /business/events', { type: 'dropRequest' });
+    server.setFault('GET /business/board', { type: 'dropRequest' });
+
+    await signIn(owner);
+
+    expect(getVisibleCodes()).toEqual(['A001']);
+    expect(screen.getByText('Offline · 1 entry waiting to be sent')).toBeVisible();
+  });
+
+  test("a second user sees nothing of the first's", async () => {
+    const { server } = await expireSessionWithPendingWrite();
+    server.setFault('GET /business/events', { type: 'dropRequest' });
+    server.setFault('GET /business/board', { type: 'dropRequest' });
+
+    await signIn(server.createAccount('Rita'));
+
+    expect(screen.getByText('Offline')).toBeVisible();
+    expect(screen.queryByText(/Ana|Bia/)).toBeNull();
+  });
+
+  test("a second user sends nothing of the first's, which waits for its owner", async () => {
+    const { server, owner, business, listTickets } = await expireSessionWithPendingWrite();
+    const attendant = server.createAccount('Rita', business);
+
+    await signIn(attendant);
+    await advanceTime(MAX_BACKOFF_MS);
+    expect(listTickets()).toEqual(['A001 Ana']);
+
+    server.revokeTokens(attendant);
+    await advanceTime(2_000);
+    await signIn(owner);
+    expect(listTickets()).toEqual(['A001 Ana', 'A002 Bia']);
+  });
+});
