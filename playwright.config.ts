@@ -25,6 +25,7 @@ export default defineConfig({
     // The preview proxies this path, so a 200 means that both servers are ready.
     url: `${PREVIEW_URL}/healthz`,
     reuseExistingServer: !process.env.CI,
+    stdout: 'pipe',
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
   },

@@ -22,7 +22,7 @@ async function startTestServers(uvicornArguments: string[]): Promise<void> {
     {
       server: [getUvicornCommand(E2E_SERVER_PORT), ...uvicornArguments].join(' '),
       worker: CELERY_COMMAND,
-      preview: `vite preview --config dev/preview/vite.config.ts --port ${E2E_PREVIEW_PORT} --strictPort`,
+      preview: `vite preview --config dev/preview/vite.config.ts --port ${E2E_PREVIEW_PORT} --strictPort --logLevel silent`,
     },
     SERVER_ENVIRONMENT,
   );
