@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '../../common/api/types';
 import { getIsoDate } from '../../common/format';
+import { FakeNotices } from './FakeNotices';
 import { HttpError } from './http';
 
 type Ticket = Schemas['Ticket'];
@@ -26,6 +27,9 @@ export class FakeBusiness {
     id: randomUUID(),
     name: `Cadeira ${number}`,
   }));
+  readonly notices = new FakeNotices((id) =>
+    this.saveTicket({ ...this.getTicket(id, undefined), nearNotified: true }),
+  );
   isPaused = false;
   settings: Schemas['Business'] = {
     id: randomUUID(),
@@ -52,6 +56,7 @@ export class FakeBusiness {
   publishChange(): void {
     this.version += 1;
     this.onChange();
+    this.notices.sendDueNotices(this.listTickets(), this.settings.nearTurnThreshold);
   }
 
   /** Called and in-service tickets, then waiting ones in call order. */
@@ -137,6 +142,7 @@ export class FakeBusiness {
       changes.calledAt = servicePoint ? getNow() : null;
     }
     if (action === 'skip') {
+      changes.nearNotified = false;
       this.enqueueTimes.set(id, Math.max(...this.enqueueTimes.values()) + 1);
     } else if (action === 'arrived') {
       changes.startedAt = getNow();

@@ -22,6 +22,7 @@ static_application: Any = WhiteNoise(
     root=settings.WEB_BUILD_DIRECTORY,
     autorefresh=settings.DEBUG,
     immutable_file_test=r"^/assets/",
+    mimetypes={".wav": "audio/wav", ".webmanifest": "application/manifest+json"},
 )
 request_application = WSGIMiddleware(static_application, workers=settings.REQUEST_THREAD_COUNT)
 
