@@ -1,0 +1,99 @@
+"""A booking's ticket: issued at check-in or shortly before the start, cancelled by a move."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from chamae.appointments.models import Appointment
+from chamae.appointments.selectors import filter_appointments
+from chamae.appointments.services.locks import lock_appointment
+from chamae.businesses.models import Business
+from chamae.businesses.schedule import get_day_key
+from chamae.core.errors import ConflictError
+from chamae.queues.models import EventType, Queue, TicketSource, TicketState
+from chamae.queues.services.events import save_ticket_change
+from chamae.queues.services.joining import issue_ticket
+from chamae.queues.services.locks import lock_queue
+
+TICKET_LEAD_TIME = timedelta(minutes=15)
+
+
+def filter_due_appointments(
+    appointments: QuerySet[Appointment], now: datetime
+) -> QuerySet[Appointment]:
+    return appointments.filter(
+        ticket__isnull=True, cancelled_at__isnull=True, start__lte=now + TICKET_LEAD_TIME
+    )
+
+
+def issue_due_tickets(*, business: Business, queue_id: UUID | None = None) -> bool:
+    """Issue the tickets of today's due bookings, and return whether any was due.
+
+    Inside a transaction, pass `queue_id`: without it, each queue needs a transaction of its own.
+    """
+    if not business.agenda_enabled:
+        return False
+    now = timezone.now()
+    today = get_day_key(business, now)
+    due_appointments = filter_due_appointments(filter_appointments(business, today, today), now)
+    due_appointments = due_appointments.filter(queue__archived_at__isnull=True)
+    if queue_id:
+        due_appointments = due_appointments.filter(queue_id=queue_id)
+    due_queue_ids = set(due_appointments.values_list("queue_id", flat=True))
+    if not due_queue_ids or business.blocked_days.filter(date=today).exists():
+        return False
+
+    for due_queue_id in due_queue_ids:
+        with transaction.atomic():
+            queue = lock_queue(business, due_queue_id)
+            for appointment in due_appointments.filter(queue=queue).order_by("start"):
+                _issue_booking_ticket(appointment, queue, checked_in_at=None)
+    return True
+
+
+@transaction.atomic
+def check_in_appointment(*, business: Business, appointment_id: UUID) -> Appointment:
+    appointment = lock_appointment(business, appointment_id)
+    now = timezone.now()
+    if appointment.cancelled_at:
+        raise ConflictError("booking_cancelled", "The appointment is cancelled.")
+    if appointment.day_key != get_day_key(business, now):
+        raise ConflictError("booking_not_today", f"The appointment is on {appointment.day_key}.")
+
+    ticket = appointment.ticket
+    if ticket is None:
+        if business.blocked_days.filter(date=appointment.day_key).exists():
+            raise ConflictError("day_blocked", f"{appointment.day_key} is blocked.")
+        queue = lock_queue(business, appointment.queue_id)
+        _issue_booking_ticket(appointment, queue, checked_in_at=now)
+    elif ticket.state != TicketState.WAITING:
+        raise ConflictError("invalid_transition", f"The booking's ticket is {ticket.state}.")
+    elif ticket.checked_in_at is None:
+        save_ticket_change(ticket, EventType.EDIT, checked_in_at=now, joined_at=now)
+    return appointment
+
+
+def cancel_waiting_ticket(appointment: Appointment) -> None:
+    ticket = appointment.ticket
+    if ticket and ticket.state == TicketState.WAITING:
+        save_ticket_change(
+            ticket, EventType.EDIT, state=TicketState.CANCELLED, finished_at=timezone.now()
+        )
+
+
+def _issue_booking_ticket(
+    appointment: Appointment, locked_queue: Queue, checked_in_at: datetime | None
+) -> None:
+    ticket = issue_ticket(
+        locked_queue=locked_queue,
+        source=TicketSource.BOOKING,
+        name=appointment.customer_name,
+        phone=appointment.phone,
+        joined_at=checked_in_at or appointment.start,
+        scheduled_at=appointment.start,
+        checked_in_at=checked_in_at,
+    )
+    appointment.save_changes(ticket=ticket)
