@@ -3,6 +3,221 @@ info:
   title: Chamaê API
   version: '1'
 paths:
+  /agenda:
+    get:
+      operationId: agendaList
+      description: List each business date of the range with its hours and bookings.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 125 days in all.
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - agenda
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AgendaDay'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /appointments:
+    get:
+      operationId: appointmentsList
+      description: List the range's appointments by start time, cancelled ones included.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: Inclusive. At most 125 days in all.
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: appointmentsCreate
+      description: 'Error: slot_unavailable, also for the first date of a series.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /appointments/{appointmentId}:
+    patch:
+      operationId: appointmentsPartialUpdate
+      description: 'Errors: slot_unavailable, booking_cancelled, booking_in_progress.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAppointmentUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /appointments/{appointmentId}/cancel:
+    post:
+      operationId: appointmentsCancelCreate
+      description: 'Error: booking_in_progress.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EditScopeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /appointments/{appointmentId}/check-in:
+    post:
+      operationId: appointmentsCheckInCreate
+      description: 'Errors: booking_cancelled, booking_not_today, day_blocked, invalid_transition.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /auth/delete-account:
     post:
       operationId: authDeleteAccountCreate
@@ -104,7 +319,6 @@ paths:
   /auth/session:
     get:
       operationId: authSessionRetrieve
-      description: The base of views for any signed-in user, with or without a business.
       tags:
       - auth
       security:
@@ -191,11 +405,93 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /blocked-days:
+    get:
+      operationId: blockedDaysList
+      description: List the blocked days from today on.
+      tags:
+      - blocked-days
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BlockedDay'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: blockedDaysCreate
+      description: 'Refuse new tickets and bookings on the date. Errors: date_in_past,
+        limit_reached.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - blocked-days
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockedDateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedDay'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /blocked-days/{blockedDayId}:
+    delete:
+      operationId: blockedDaysDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: blockedDayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-days
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /business:
     get:
       operationId: businessRetrieve
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       tags:
       - business
       security:
@@ -364,8 +660,6 @@ paths:
           description: ''
     post:
       operationId: invitesCreate
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -392,8 +686,6 @@ paths:
   /invites/{inviteId}:
     delete:
       operationId: invitesDestroy
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -455,8 +747,6 @@ paths:
   /members:
     get:
       operationId: membersList
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       tags:
       - members
       security:
@@ -527,11 +817,92 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /public/appointments/{bookingToken}:
+    get:
+      operationId: publicAppointmentsRetrieve
+      parameters:
+      - in: path
+        name: bookingToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAppointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: publicAppointmentsDestroy
+      description: 'Cancel the booking. Errors: booking_in_progress, booking_in_past.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: bookingToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAppointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/appointments/{bookingToken}/calendar:
+    get:
+      operationId: publicAppointmentsCalendarRetrieve
+      parameters:
+      - in: path
+        name: bookingToken
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /public/members/{notifyToken}:
     get:
       operationId: publicMembersRetrieve
-      description: For a URL with a member's `notify_token`, which grants that member's
-        notices and no more.
       parameters:
       - in: path
         name: notifyToken
@@ -609,8 +980,6 @@ paths:
   /public/push-key:
     get:
       operationId: publicPushKeyRetrieve
-      description: The base of every API view. It denies access until a subclass declares
-        permissions.
       tags:
       - public
       security:
@@ -631,7 +1000,6 @@ paths:
   /public/queues/{slug}:
     get:
       operationId: publicQueuesRetrieve
-      description: For a URL with the parameter `slug`.
       parameters:
       - in: path
         name: slug
@@ -648,6 +1016,120 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PublicQueue'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/queues/{slug}/appointments:
+    post:
+      operationId: publicQueuesAppointmentsCreate
+      description: 'Error: slot_unavailable.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAppointment'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/queues/{slug}/booking-options:
+    get:
+      operationId: publicQueuesBookingOptionsRetrieve
+      description: Every public booking route answers 404 agenda_disabled while the
+        module is off.
+      parameters:
+      - in: query
+        name: service_id
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: the shortest service.'
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingOptions'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /public/queues/{slug}/slots:
+    get:
+      operationId: publicQueuesSlotsList
+      description: List the free slots of a business date. A date past the booking
+        horizon has none.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: service_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: slug
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
           description: ''
         4XX:
           content:
@@ -699,8 +1181,6 @@ paths:
   /public/tickets/{notifyToken}:
     get:
       operationId: publicTicketsRetrieve
-      description: For a URL with the parameter `notify_token`, the customer's only
-        credential.
       parameters:
       - in: path
         name: notifyToken
@@ -787,8 +1267,6 @@ paths:
   /queues:
     get:
       operationId: queuesList
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       tags:
       - queues
       security:
@@ -880,7 +1358,7 @@ paths:
           description: ''
     delete:
       operationId: queuesDestroy
-      description: 'Archive the queue. Error: queue_has_open_tickets.'
+      description: 'Archive the queue. Errors: queue_has_open_tickets, queue_has_bookings.'
       parameters:
       - in: header
         name: Idempotency-Key
@@ -1018,6 +1496,53 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /queues/{queueId}/slots:
+    get:
+      operationId: queuesSlotsList
+      parameters:
+      - in: query
+        name: appointment_id
+        schema:
+          type: string
+          format: uuid
+        description: An appointment to move. Its own time counts as free.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: service_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /queues/{queueId}/tickets:
     get:
       operationId: queuesTicketsList
@@ -1118,8 +1643,6 @@ paths:
   /service-points:
     get:
       operationId: servicePointsList
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       tags:
       - service-points
       security:
@@ -1240,8 +1763,6 @@ paths:
   /services:
     get:
       operationId: servicesList
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       tags:
       - services
       security:
@@ -1333,8 +1854,6 @@ paths:
           description: ''
     delete:
       operationId: servicesDestroy
-      description: The base of staff views. A method missing from `roles_by_method`
-        is closed to everyone.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -1748,6 +2267,179 @@ components:
           maxLength: 128
       required:
       - password
+    AgendaDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        hours:
+          allOf:
+          - $ref: '#/components/schemas/Interval'
+          nullable: true
+        lunch:
+          allOf:
+          - $ref: '#/components/schemas/Interval'
+          nullable: true
+        blockedDay:
+          allOf:
+          - $ref: '#/components/schemas/BlockedDate'
+          nullable: true
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+          description: Without cancelled ones.
+      required:
+      - appointments
+      - blockedDay
+      - date
+      - hours
+      - lunch
+    Appointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        queueName:
+          type: string
+        serviceName:
+          type: string
+        customerName:
+          type: string
+          description: Empty 90 days after the appointment.
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        state:
+          enum:
+          - booked
+          - cancelled
+          - checkedIn
+          - done
+          type: string
+        ticketCode:
+          type: string
+          nullable: true
+        ticketState:
+          enum:
+          - waiting
+          - called
+          - inService
+          - done
+          - noShow
+          - gaveUp
+          - cancelled
+          - null
+          type: string
+          nullable: true
+        queueId:
+          type: string
+          format: uuid
+        serviceId:
+          type: string
+          format: uuid
+        phone:
+          type: string
+          nullable: true
+        dayKey:
+          type: string
+          format: date
+        recurrence:
+          enum:
+          - 7
+          - 14
+          - 21
+          - 28
+          - 30
+          - null
+          type: integer
+          nullable: true
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+        skippedDates:
+          type: array
+          items:
+            type: string
+            format: date
+          readOnly: true
+          description: Later dates of the series that were closed, blocked or taken.
+        source:
+          enum:
+          - link
+          - counter
+          type: string
+        ticketId:
+          type: string
+          format: uuid
+          nullable: true
+        bookingUrl:
+          type: string
+          description: The customer's own page.
+      required:
+      - bookingUrl
+      - customerName
+      - dayKey
+      - durationMin
+      - end
+      - id
+      - phone
+      - queueId
+      - queueName
+      - recurrence
+      - seriesId
+      - serviceId
+      - serviceName
+      - skippedDates
+      - source
+      - start
+      - state
+      - ticketCode
+      - ticketId
+      - ticketState
+    AppointmentCreateRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        customerName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          description: 'Errors: invalid_phone, phone_missing_area_code.'
+        start:
+          type: string
+          format: date-time
+        queueId:
+          type: string
+          format: uuid
+        recurrence:
+          enum:
+          - 7
+          - 14
+          - 21
+          - 28
+          - 30
+          - null
+          type: integer
+          nullable: true
+      required:
+      - customerName
+      - queueId
+      - serviceId
+      - start
     Availability:
       type: object
       properties:
@@ -1777,9 +2469,60 @@ components:
       - nextOpeningAt
       - resumesAt
       - status
+    BlockedDate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+          nullable: true
+          maxLength: 80
+      required:
+      - date
+      - id
+    BlockedDateRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+          nullable: true
+          maxLength: 80
+      required:
+      - date
+    BlockedDay:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        date:
+          type: string
+          format: date
+        reason:
+          type: string
+          nullable: true
+          maxLength: 80
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+          description: The date's uncancelled bookings.
+      required:
+      - appointments
+      - date
+      - id
     BoardQueue:
       type: object
-      description: The fields of a `QueueState` that every audience gets.
       properties:
         id:
           type: string
@@ -1819,6 +2562,64 @@ components:
       - publicUrl
       - tickets
       - waitingCount
+    BookingDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - available
+          - full
+          - closed
+          - blocked
+          type: string
+        firstSlot:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - date
+      - firstSlot
+      - status
+    BookingOptions:
+      type: object
+      properties:
+        services:
+          type: array
+          items:
+            $ref: '#/components/schemas/Service'
+          description: Empty while the business has no hours.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingDay'
+          description: From today to the booking horizon.
+      required:
+      - days
+      - services
+    BookingRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        customerName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          description: 'Errors: invalid_phone, phone_missing_area_code.'
+        start:
+          type: string
+          format: date-time
+      required:
+      - customerName
+      - serviceId
+      - start
     Business:
       type: object
       properties:
@@ -1870,6 +2671,15 @@ components:
           format: uuid
       required:
       - servicePointId
+    EditScopeRequest:
+      type: object
+      properties:
+        scope:
+          enum:
+          - this
+          - following
+          type: string
+          description: 'Default: this.'
     Error:
       type: object
       properties:
@@ -1900,6 +2710,18 @@ components:
       required:
       - errors
       - type
+    Interval:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - start
     Invite:
       type: object
       properties:
@@ -2098,9 +2920,83 @@ components:
       - close
       - open
       - weekday
+    OwnAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        queueName:
+          type: string
+        serviceName:
+          type: string
+        customerName:
+          type: string
+          description: Empty 90 days after the appointment.
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        state:
+          enum:
+          - booked
+          - cancelled
+          - checkedIn
+          - done
+          type: string
+        ticketCode:
+          type: string
+          nullable: true
+        ticketState:
+          enum:
+          - waiting
+          - called
+          - inService
+          - done
+          - noShow
+          - gaveUp
+          - cancelled
+          - null
+          type: string
+          nullable: true
+        bookingToken:
+          type: string
+        business:
+          $ref: '#/components/schemas/PublicBusiness'
+        queueSlug:
+          type: string
+        notifyToken:
+          type: string
+          nullable: true
+        isDayBlocked:
+          type: boolean
+          readOnly: true
+        isCancellable:
+          type: boolean
+          readOnly: true
+      required:
+      - bookingToken
+      - business
+      - customerName
+      - durationMin
+      - end
+      - id
+      - isCancellable
+      - isDayBlocked
+      - notifyToken
+      - queueName
+      - queueSlug
+      - serviceName
+      - start
+      - state
+      - ticketCode
+      - ticketState
     OwnTicket:
       type: object
-      description: What anybody may know about a ticket. It holds no personal data.
       properties:
         id:
           type: string
@@ -2217,6 +3113,42 @@ components:
           default: pt-BR
       required:
       - email
+    PatchedAppointmentUpdateRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        customerName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          nullable: true
+          description: 'Errors: invalid_phone, phone_missing_area_code.'
+        start:
+          type: string
+          format: date-time
+        queueId:
+          type: string
+          format: uuid
+        recurrence:
+          enum:
+          - 7
+          - 14
+          - 21
+          - 28
+          - 30
+          - null
+          type: integer
+          nullable: true
+        scope:
+          enum:
+          - this
+          - following
+          type: string
+          description: 'Default: this.'
     PatchedBusinessUpdateRequest:
       type: object
       properties:
@@ -2328,7 +3260,6 @@ components:
       - timezone
     PublicQueue:
       type: object
-      description: The fields of a `QueueState` that every audience gets.
       properties:
         id:
           type: string
@@ -2350,6 +3281,8 @@ components:
           description: For somebody who joins now.
         business:
           $ref: '#/components/schemas/PublicBusiness'
+        acceptsBookings:
+          type: boolean
       required:
       - availability
       - business
@@ -2381,7 +3314,6 @@ components:
       - version
     PublicTicket:
       type: object
-      description: What anybody may know about a ticket. It holds no personal data.
       properties:
         id:
           type: string
@@ -2563,6 +3495,11 @@ components:
         servicePointName:
           type: string
           nullable: true
+        start:
+          type: string
+          format: date-time
+          nullable: true
+          description: For a booking event, the booked time.
       required:
       - code
       - name
@@ -2690,6 +3627,14 @@ components:
       - displayName
       - email
       - password
+    Slot:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+      required:
+      - start
     StaffSnapshot:
       type: object
       properties:
@@ -2862,6 +3807,14 @@ components:
         checkedInAt:
           type: string
           format: date-time
+          nullable: true
+        appointmentId:
+          type: string
+          format: uuid
+          nullable: true
+        bookedServiceId:
+          type: string
+          format: uuid
           nullable: true
         startedAt:
           type: string

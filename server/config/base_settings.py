@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "chamae.notifications",
     "chamae.businesses",
     "chamae.queues",
+    "chamae.appointments",
     "chamae.registers",
     "chamae.board",
     "chamae.public",
@@ -100,6 +101,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "account_change": "10/min",
         "public_read": "3000/min",
         "public_write": "300/min",
+        "public_booking": "60/hour",
     },
 }
 
@@ -132,6 +134,9 @@ CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval_seconds}
     for task_name, interval_seconds in {
         "chamae.accounts.tasks.send_pending_password_reset_emails": 60,
+        "chamae.appointments.tasks.erase_expired_booking_data": 3600,
+        "chamae.appointments.tasks.extend_all_series": 3600,
+        "chamae.appointments.tasks.issue_due_booking_tickets": 30,
         "chamae.core.tasks.delete_expired_idempotency_records": 3600,
         "chamae.notifications.tasks.delete_expired_subscriptions": 3600,
         "chamae.notifications.tasks.deliver_pending_notices": 30,

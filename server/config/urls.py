@@ -6,6 +6,7 @@ from chamae.core.views import check_health
 api_patterns = [
     path("", include("chamae.accounts.urls")),
     path("", include("chamae.businesses.urls")),
+    path("", include("chamae.appointments.urls")),
     path("", include("chamae.board.urls")),
     path("public/", include("chamae.public.urls")),
 ]

@@ -55,4 +55,8 @@ PUSH_ALLOWED_ORIGINS = [*PUSH_ALLOWED_ORIGINS, r"http://127\.0\.0\.1:\d+"]
 ACCEPT_SUBSCRIPTION_REPORTS = True
 
 # Browser tests create one account each, all from one address.
-REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {"sign_up": "1000/min", "sign_in_address": "1000/min"}
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {
+    "sign_up": "1000/min",
+    "sign_in_address": "1000/min",
+    "public_booking": "1000/min",
+}

@@ -79,7 +79,9 @@ class Appointment(BookingDetails):
             ),
         ]
         constraints = [
-            models.CheckConstraint(name="appointment_has_duration", condition=Q(end__gt=F("start"))),
+            models.CheckConstraint(
+                name="appointment_has_duration", condition=Q(end__gt=F("start"))
+            ),
             models.UniqueConstraint(
                 name="appointment_occurrence_unique", fields=["series", "occurrence_index"]
             ),

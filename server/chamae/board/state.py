@@ -9,6 +9,10 @@ from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from chamae.appointments.models import Appointment
+from chamae.appointments.selectors import list_active_appointments
+from chamae.appointments.services.tickets import is_ticket_due, issue_due_tickets
+from chamae.board.bookings import list_upcoming_bookings
 from chamae.board.estimates import load_wait_estimates
 from chamae.board.recent_events import RecentEvent, list_recent_events
 from chamae.businesses.availability import Availability, get_business_availability
@@ -62,6 +66,13 @@ class BoardState:
     def recent_events(self) -> list[RecentEvent]:
         return list_recent_events(self.business, max_sequence=self.version)
 
+    @cached_property
+    def today_appointments(self) -> list[Appointment]:
+        """Uncancelled ones, by start time. With the agenda off: none, and no query."""
+        if not self.business.agenda_enabled:
+            return []
+        return list_active_appointments(self.business, self.day_key, self.day_key)
+
     @property
     def only_queue(self) -> QueueState:
         """The queue of a state that was narrowed to one."""
@@ -94,7 +105,7 @@ def _load_board_state(business_id: UUID, version: int, current_second: int) -> B
     queues = list(filter_active_queues(business))
     tickets_by_queue_id: dict[UUID, list[Ticket]] = {queue.id: [] for queue in queues}
     open_tickets = Ticket.objects.filter(queue__in=queues, state__in=OPEN_STATES)
-    for ticket in open_tickets.select_related("service_point"):
+    for ticket in open_tickets.select_related("service_point", "appointment"):
         tickets_by_queue_id[ticket.queue_id].append(ticket)
     for queue in queues:
         queue.business = business
@@ -109,6 +120,9 @@ def _load_board_state(business_id: UUID, version: int, current_second: int) -> B
             for queue in queues
         ],
     )
+    has_due_booking = any(is_ticket_due(booking, now) for booking in board.today_appointments)
+    if has_due_booking and issue_due_tickets(business=business):
+        return get_board_state(business_id)
     _set_estimates(board)
     return board
 
@@ -121,6 +135,7 @@ def _set_estimates(board: BoardState) -> None:
         queue_ids=[state.queue.id for state in board.queues],
         service_point_ids={service_point.id for service_point in board.service_points},
         waiting_tickets=waiting_tickets,
+        upcoming_bookings=list_upcoming_bookings(board.today_appointments),
     )
     for state in board.queues:
         state.estimate = estimates.by_queue_id.get(state.queue.id)

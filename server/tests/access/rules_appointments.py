@@ -60,5 +60,7 @@ RULES = [
     Rule("POST", "/public/queues/{slug}/appointments", allow_anyone(201), arrange_new_booking),
     Rule("GET", "/public/appointments/{booking_token}", allow_anyone(200), arrange_booking),
     Rule("DELETE", "/public/appointments/{booking_token}", allow_anyone(200), arrange_booking),
-    Rule("GET", "/public/appointments/{booking_token}/calendar", allow_anyone(200), arrange_booking),
+    Rule(
+        "GET", "/public/appointments/{booking_token}/calendar", allow_anyone(200), arrange_booking
+    ),
 ]

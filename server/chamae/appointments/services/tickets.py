@@ -21,6 +21,10 @@ from chamae.queues.services.locks import lock_queue
 TICKET_LEAD_TIME = timedelta(minutes=15)
 
 
+def is_ticket_due(appointment: Appointment, now: datetime) -> bool:
+    return appointment.ticket_id is None and appointment.start <= now + TICKET_LEAD_TIME
+
+
 def filter_due_appointments(
     appointments: QuerySet[Appointment], now: datetime
 ) -> QuerySet[Appointment]:

@@ -30,6 +30,9 @@ class QueueSummarySerializer(serializers.Serializer[Any]):
 
 class PublicQueueSerializer(QueueSummarySerializer):
     business = PublicBusinessSerializer(source="queue.business")
+    accepts_bookings = serializers.BooleanField(
+        source="queue.business.agenda_enabled", required=False
+    )
 
 
 class BoardQueueSerializer(QueueSummarySerializer):
@@ -51,6 +54,9 @@ class RecentEventSerializer(serializers.Serializer[Any]):
     ticket_id = serializers.UUIDField(allow_null=True)
     code = serializers.CharField(allow_null=True)
     service_point_name = serializers.CharField(allow_null=True)
+    start = serializers.DateTimeField(
+        required=False, allow_null=True, help_text="For a booking event, the booked time."
+    )
 
 
 class SnapshotSerializer(serializers.Serializer[Any]):

@@ -1,9 +1,22 @@
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import SkipField
 
 from chamae.core.fields import InstantField, NameField, PhoneField
-from chamae.queues.models import PriorityReason, TicketSource, TicketState
+from chamae.queues.models import PriorityReason, Ticket, TicketSource, TicketState
+
+
+class BookingIdField(serializers.UUIDField):
+    """An id from the ticket's appointment. A walk-in omits it, which saves a query."""
+
+    def __init__(self, source: str) -> None:
+        super().__init__(source=source, required=False, allow_null=True)
+
+    def get_attribute(self, instance: Ticket) -> Any:
+        if instance.source != TicketSource.BOOKING:
+            raise SkipField
+        return super().get_attribute(instance)
 
 
 class WaitEstimateSerializer(serializers.Serializer[Any]):
@@ -34,6 +47,8 @@ class TicketSerializer(PublicTicketSerializer):
     joined_at = serializers.DateTimeField()
     scheduled_at = serializers.DateTimeField(allow_null=True)
     checked_in_at = serializers.DateTimeField(allow_null=True)
+    appointment_id = BookingIdField("appointment.id")
+    booked_service_id = BookingIdField("appointment.service_id")
     started_at = serializers.DateTimeField(allow_null=True)
     finished_at = serializers.DateTimeField(allow_null=True)
     service_point_id = serializers.UUIDField(allow_null=True)

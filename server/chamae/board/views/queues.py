@@ -6,6 +6,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from chamae.board.bookings import archive_unbooked_queue
 from chamae.board.serializers.queues import (
     QueueOrderSerializer,
     QueuePauseSerializer,
@@ -52,8 +53,8 @@ class QueueView(StaffView):
     @extend_schema(responses={204: None})
     @idempotent()
     def delete(self, request: Request, queue_id: UUID) -> Response:
-        """Archive the queue. Error: queue_has_open_tickets."""
-        queue_services.archive_queue(business=self.business, queue_id=queue_id)
+        """Archive the queue. Errors: queue_has_open_tickets, queue_has_bookings."""
+        archive_unbooked_queue(business=self.business, queue_id=queue_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

@@ -7,6 +7,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from chamae.board.bookings import call_next_customer
 from chamae.board.serializers.tickets import (
     CallNextSerializer,
     TicketActionSerializer,
@@ -63,7 +64,7 @@ class CallNextView(StaffView):
     def post(self, request: Request, queue_id: UUID) -> Response:
         """Error: queue_empty."""
         body = parse_body(request, CallNextSerializer)
-        ticket = transitions.call_next_ticket(member=self.member, queue_id=queue_id, **body)
+        ticket = call_next_customer(member=self.member, queue_id=queue_id, **body)
         return Response(serialize_ticket(ticket))
 
 
