@@ -5,6 +5,8 @@ import type { DateTimePickerProps } from '../../src/adapters/types';
 import { Button, Sheet } from '../../src/components';
 import { useTheme } from '../../src/theme';
 
+const INPUT_STYLE = { padding: 12, fontSize: 18 };
+
 /** The browser's date or time input in a sheet. The input's accessible name is `mode`. */
 export function BrowserDateTimePicker({
   mode,
@@ -37,7 +39,7 @@ export function BrowserDateTimePicker({
         min={minimumDate}
         max={maximumDate}
         onChange={({ target }) => setDraft({ value: target.value, isValid: target.validity.valid })}
-        style={{ padding: 12, fontSize: 18, colorScheme: scheme }}
+        style={{ ...INPUT_STYLE, colorScheme: scheme }}
       />
     </Sheet>
   );

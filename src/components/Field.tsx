@@ -46,8 +46,8 @@ export const createInputBoxStyles = ({ colors }: Theme) =>
       borderWidth: 1.5,
       borderColor: colors.border,
       borderRadius: radius.control,
-      backgroundColor: colors.page,
+      backgroundColor: colors.card,
     },
-    focused: { borderColor: colors.brand, backgroundColor: colors.card },
+    focused: { borderColor: colors.brand },
     invalid: { borderColor: colors.danger },
   });

@@ -13,7 +13,7 @@ type PillRoles = Record<'selected' | 'unselected', { background: ColorRole; cont
 export const PILL_ROLES: Record<Surface, PillRoles> = {
   page: {
     selected: { background: 'brand', content: 'onSolid' },
-    unselected: { background: 'inset', content: 'text' },
+    unselected: { background: 'border', content: 'text' },
   },
   header: {
     selected: { background: 'onHeader', content: 'headerAccent' },

@@ -8,19 +8,16 @@ import { useAdapters } from '../adapters';
 import { BusinessLogo, Divider, Icon, Row, Text, Touchable } from '../components';
 import { useAccount } from '../hooks/useAccount';
 import { radius, sizes, spacing, useTheme } from '../theme';
-import type { DrawerItem } from './drawerItems';
+import { DRAWER_ITEMS } from './drawerItems';
 
-interface DrawerContentProps extends DrawerContentComponentProps {
-  items: readonly DrawerItem[];
-}
-
-export function DrawerContent({ items, state, navigation }: DrawerContentProps) {
+export function DrawerContent({ state, navigation }: DrawerContentComponentProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { Gradient } = useAdapters();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const { user, member, business } = useAccount();
+  const items = DRAWER_ITEMS.filter(({ name }) => state.routeNames.includes(name));
   const activeRouteName = state.routes[state.index]?.name;
 
   return (

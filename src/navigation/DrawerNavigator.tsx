@@ -1,4 +1,5 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isAccessAllowed, type AccessContext } from './access';
@@ -8,12 +9,22 @@ import type { DrawerParamList } from './routes';
 
 const Drawer = createDrawerNavigator<DrawerParamList>();
 
+function renderDrawerContent(props: DrawerContentComponentProps) {
+  return <DrawerContent {...props} />;
+}
+
 export function DrawerNavigator({ access }: { access: AccessContext }) {
+  const { t } = useTranslation();
   const items = DRAWER_ITEMS.filter((item) => isAccessAllowed(item, access));
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerContent {...props} items={items} />}
-      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
+      drawerContent={renderDrawerContent}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: styles.drawer,
+        overlayAccessibilityLabel: t('common.close'),
+      }}
     >
       {items.map(({ name, component }) => (
         <Drawer.Screen key={name} name={name} component={component} />

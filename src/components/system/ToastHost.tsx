@@ -34,7 +34,7 @@ const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
   themed: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
     isVisible && (
-      <View style={styles.container}>
+      <View style={[styles.container, !props.action && styles.passive]}>
         <ToastCard {...props} />
       </View>
     ),
@@ -48,6 +48,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   container: { width: '100%', maxWidth: sizes.maxContentWidth, paddingHorizontal: spacing.md },
+  // A toast lies over the header, whose back and menu buttons must keep working.
+  passive: { pointerEvents: 'none' },
   card: {
     minHeight: 60,
     flexDirection: 'row',
