@@ -200,7 +200,7 @@ export class FakeServer {
       (item) => item.email === email && item.password === password,
     );
     if (!account) {
-      throw new HttpError(400, 'invalid_credentials');
+      throw new HttpError(400, 'invalid_credentials', 'password');
     }
     const body: Schemas['Token'] = { token: randomUUID() };
     this.accountsByToken.set(body.token, account);

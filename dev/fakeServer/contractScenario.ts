@@ -7,7 +7,7 @@ type SendRequest = (request: HttpRequest) => Promise<HttpResponse | undefined>;
 
 /** What both the fake server and the real one must answer, step by step. */
 export const EXPECTED_TRANSCRIPT = [
-  'sign in with a wrong password: 400 invalid_credentials',
+  'sign in with a wrong password: 400 invalid_credentials password',
   'read with no token: 401 not_authenticated',
   'call with nobody waiting: 409 queue_empty',
   'add a blank name: 400 blank name',
