@@ -635,6 +635,286 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /expense-groups/{groupId}:
+    patch:
+      operationId: expenseGroupsPartialUpdate
+      description: |-
+        Change the whole purchase. A new amountCents or instalments splits it again.
+
+        Answers with the earliest instalment. Error: amount_below_instalments.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expense-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedExpenseGroupRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: expenseGroupsDestroy
+      description: Delete every instalment of the purchase.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expense-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /expenses:
+    get:
+      operationId: expensesList
+      description: The instalments due in the month, by due date.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: expensesCreate
+      description: |-
+        Answers with the first instalment.
+
+        Errors: amount_below_instalments, duplicate_id, limit_reached.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /expenses/{expenseId}:
+    patch:
+      operationId: expensesPartialUpdate
+      description: Change one instalment.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: expenseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedExpenseRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: expensesDestroy
+      description: Delete one instalment.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: expenseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /expenses/copy-fixed:
+    post:
+      operationId: expensesCopyFixedCreate
+      description: 'Copy the previous month''s fixed expenses that `month` lacks.
+        Error: limit_reached.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MonthRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /export:
+    get:
+      operationId: exportRetrieve
+      description: One table of a month, in UTF-8 with a BOM, semicolons and decimal
+        commas.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          default: pt-BR
+          minLength: 1
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        required: true
+      - in: query
+        name: table
+        schema:
+          enum:
+          - takings
+          - cashMoves
+          - expenses
+          - tickets
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - export
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /invites:
     get:
       operationId: invitesList
@@ -789,6 +1069,35 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /month-summary:
+    get:
+      operationId: monthSummaryRetrieve
+      description: In is the service records, and out the instalments due. Cash moves
+        count in neither.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        required: true
+      tags:
+      - month-summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthSummary'
+          description: ''
         4XX:
           content:
             application/json:
@@ -1879,6 +2188,63 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /stats:
+    get:
+      operationId: statsRetrieve
+      description: One business day. Cancelled tickets count nowhere.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Defaults to the current business day.
+      tags:
+      - stats
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DayStatistics'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /stats/history:
+    get:
+      operationId: statsHistoryRetrieve
+      description: The days that had tickets, newest first. A page spans at most 30
+        days.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: date
+        description: The latest day to include. Defaults to the previous day.
+      tags:
+      - stats
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatisticsHistory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /subscription:
     post:
       operationId: subscriptionCreate
@@ -2440,6 +2806,26 @@ components:
       - queueId
       - serviceId
       - start
+    AttendantTotals:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for advances that name no member.
+        name:
+          type: string
+          nullable: true
+        takingsCents:
+          type: integer
+        advanceCents:
+          type: integer
+      required:
+      - advanceCents
+      - id
+      - name
+      - takingsCents
     Availability:
       type: object
       properties:
@@ -2671,6 +3057,78 @@ components:
           format: uuid
       required:
       - servicePointId
+    DayStatistics:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        joinCount:
+          type: integer
+        servedCount:
+          type: integer
+        noShowCount:
+          type: integer
+        gaveUpCount:
+          type: integer
+        averageWaitSeconds:
+          type: integer
+          nullable: true
+          description: Over served tickets. Null when there is none.
+        previousWeek:
+          allOf:
+          - $ref: '#/components/schemas/DayTotals'
+          nullable: true
+          description: Seven days earlier. Null when that day had no tickets.
+        joinCountByHour:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourCount'
+          description: Every hour from the first join to the last.
+        servedCountByService:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServedCount'
+        servedCountByAttendant:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServedCount'
+      required:
+      - averageWaitSeconds
+      - date
+      - gaveUpCount
+      - joinCount
+      - joinCountByHour
+      - noShowCount
+      - previousWeek
+      - servedCount
+      - servedCountByAttendant
+      - servedCountByService
+    DayTotals:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        joinCount:
+          type: integer
+        servedCount:
+          type: integer
+        noShowCount:
+          type: integer
+        gaveUpCount:
+          type: integer
+        averageWaitSeconds:
+          type: integer
+          nullable: true
+          description: Over served tickets. Null when there is none.
+      required:
+      - averageWaitSeconds
+      - date
+      - gaveUpCount
+      - joinCount
+      - noShowCount
+      - servedCount
     EditScopeRequest:
       type: object
       properties:
@@ -2710,6 +3168,131 @@ components:
       required:
       - errors
       - type
+    Expense:
+      type: object
+      properties:
+        description:
+          type: string
+          maxLength: 80
+        scope:
+          enum:
+          - business
+          - personal
+          type: string
+        kind:
+          enum:
+          - fixed
+          - variable
+          type: string
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        groupId:
+          type: string
+          format: uuid
+          readOnly: true
+        amountCents:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+          description: The amount of this instalment.
+        totalCents:
+          type: integer
+          readOnly: true
+          description: The sum of the group's instalments.
+        instalments:
+          type: integer
+          readOnly: true
+        instalmentNo:
+          type: integer
+          readOnly: true
+        firstDue:
+          type: string
+          format: date
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+      required:
+      - amountCents
+      - description
+      - dueDate
+      - firstDue
+      - groupId
+      - id
+      - instalmentNo
+      - instalments
+      - kind
+      - method
+      - scope
+      - totalCents
+    ExpenseCreateRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 80
+        scope:
+          enum:
+          - business
+          - personal
+          type: string
+        kind:
+          enum:
+          - fixed
+          - variable
+          type: string
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+        amountCents:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+          description: The total of all instalments.
+        instalments:
+          type: integer
+          maximum: 24
+          minimum: 1
+        firstDue:
+          type: string
+          format: date
+        id:
+          type: string
+          format: uuid
+          description: Becomes the groupId, and the id of the first instalment.
+      required:
+      - amountCents
+      - description
+      - firstDue
+      - instalments
+      - kind
+      - method
+      - scope
+    HourCount:
+      type: object
+      properties:
+        hour:
+          type: integer
+          description: 0 to 23, in the business's time zone.
+        joinCount:
+          type: integer
+      required:
+      - hour
+      - joinCount
     Interval:
       type: object
       properties:
@@ -2855,6 +3438,47 @@ components:
       - agenda
       - expenses
       - register
+    MonthRequest:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      required:
+      - month
+    MonthSummary:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        inCents:
+          type: integer
+        outCents:
+          type: integer
+        leftCents:
+          type: integer
+        businessOutCents:
+          type: integer
+        personalOutCents:
+          type: integer
+        attendants:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendantTotals'
+        copyableExpenseCount:
+          type: integer
+          description: How many expenses POST /expenses/copy-fixed would add to this
+            month.
+      required:
+      - attendants
+      - businessOutCents
+      - copyableExpenseCount
+      - inCents
+      - leftCents
+      - month
+      - outCents
+      - personalOutCents
     NoticePage:
       type: object
       properties:
@@ -3179,6 +3803,74 @@ components:
           items:
             $ref: '#/components/schemas/OpeningHoursRequest'
           maxItems: 7
+    PatchedExpenseGroupRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 80
+        scope:
+          enum:
+          - business
+          - personal
+          type: string
+        kind:
+          enum:
+          - fixed
+          - variable
+          type: string
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+        amountCents:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+          description: The total of all instalments.
+        instalments:
+          type: integer
+          maximum: 24
+          minimum: 1
+        firstDue:
+          type: string
+          format: date
+    PatchedExpenseRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 80
+        scope:
+          enum:
+          - business
+          - personal
+          type: string
+        kind:
+          enum:
+          - fixed
+          - variable
+          type: string
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+        amountCents:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+          description: The amount of this instalment.
+        dueDate:
+          type: string
+          format: date
     PatchedQueueRequest:
       type: object
       properties:
@@ -3511,6 +4203,20 @@ components:
       - source
       - ticketId
       - type
+    ServedCount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        servedCount:
+          type: integer
+      required:
+      - id
+      - name
+      - servedCount
     Service:
       type: object
       properties:
@@ -3673,6 +4379,20 @@ components:
       - serverTime
       - servicePoints
       - version
+    StatisticsHistory:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayTotals'
+        nextCursor:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - nextCursor
+      - results
     StreamSnapshot:
       oneOf:
       - $ref: '#/components/schemas/StaffSnapshot'

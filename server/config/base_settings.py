@@ -25,7 +25,9 @@ INSTALLED_APPS = [
     "chamae.queues",
     "chamae.appointments",
     "chamae.registers",
+    "chamae.expenses",
     "chamae.board",
+    "chamae.reports",
     "chamae.public",
 ]
 

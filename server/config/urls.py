@@ -7,7 +7,9 @@ api_patterns = [
     path("", include("chamae.accounts.urls")),
     path("", include("chamae.businesses.urls")),
     path("", include("chamae.appointments.urls")),
+    path("", include("chamae.expenses.urls")),
     path("", include("chamae.board.urls")),
+    path("", include("chamae.reports.urls")),
     path("public/", include("chamae.public.urls")),
 ]
 

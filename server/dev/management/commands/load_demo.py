@@ -6,6 +6,7 @@ from django.db import transaction
 from chamae.queues.selectors import filter_active_queues
 from dev.demo import business as demo
 from dev.demo.bookings import add_bookings
+from dev.demo.history import add_history
 from dev.demo.tickets import add_waiting_customers
 
 
@@ -17,6 +18,7 @@ class Command(BaseCommand):
         business = demo.find_demo_business()
         if business is None:
             business = demo.create_demo_business()
+            add_history(business)
             add_waiting_customers(business)
             add_bookings(business)
         self.stdout.write(f"Owner login      {demo.OWNER_EMAIL} / {demo.PASSWORD}")

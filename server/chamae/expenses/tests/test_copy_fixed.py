@@ -1,0 +1,65 @@
+import pytest
+
+from tests.support.concurrency import run_in_parallel
+from tests.support.expenses import create_expense
+
+
+def copy_into_february(client):
+    return client.post("/expenses/copy-fixed", {"month": "2027-02"})
+
+
+def list_february(client):
+    expenses = client.get("/expenses?month=2027-02").json()
+    return [(row["description"], row["amountCents"], row["dueDate"]) for row in expenses]
+
+
+def test_fixed_expense_is_copied_to_the_same_day_clamped_to_the_month(owner_client, business):
+    create_expense(business, "2027-01-31")
+
+    copy_into_february(owner_client)
+
+    assert list_february(owner_client) == [("Aluguel", 10000, "2027-02-28")]
+
+
+def test_variable_expense_is_not_copied(owner_client, business):
+    create_expense(business, kind="variable")
+
+    copy_into_february(owner_client)
+
+    assert list_february(owner_client) == []
+
+
+def test_last_instalment_of_a_fixed_purchase_is_not_copied(owner_client, business):
+    create_expense(business, "2026-12-05", instalments=2)
+
+    copy_into_february(owner_client)
+
+    assert list_february(owner_client) == []
+
+
+def test_expense_that_was_entered_again_is_not_copied(owner_client, business):
+    create_expense(business)
+    create_expense(business, "2027-02-06", description="aluguel", amount_cents=11000)
+
+    copy_into_february(owner_client)
+
+    assert list_february(owner_client) == [("aluguel", 11000, "2027-02-06")]
+
+
+def test_renamed_copy_is_not_copied_again(owner_client, business):
+    create_expense(business)
+    copy_into_february(owner_client)
+    business.expenses.filter(due_date="2027-02-05").update(description="Aluguel de fevereiro")
+
+    copy_into_february(owner_client)
+
+    assert list_february(owner_client) == [("Aluguel de fevereiro", 10000, "2027-02-05")]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_two_devices_copying_together_copy_once(owner_client, business):
+    create_expense(business)
+
+    run_in_parallel([lambda: copy_into_february(owner_client)] * 2)
+
+    assert list_february(owner_client) == [("Aluguel", 10000, "2027-02-05")]
