@@ -52,7 +52,7 @@ module.exports = {
   reportUnusedDisableDirectives: true,
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
-    'no-void': ['error', { allowAsStatement: true }],
+    'no-void': 'off',
   },
   overrides: [
     restrictImports(['src/**'], [DEV_CODE, WEB_CODE, NATIVE_CODE]),
