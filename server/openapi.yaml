@@ -573,6 +573,7 @@ paths:
       tags:
       - business
       security:
+      - displayToken: []
       - tokenAuth: []
       - {}
       responses:
@@ -629,6 +630,184 @@ paths:
               schema:
                 $ref: '#/components/schemas/Business'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /display-pairings:
+    post:
+      operationId: displayPairingsCreate
+      description: Return a code that lasts 10 minutes, and the token that its approval
+        makes valid.
+      tags:
+      - display-pairings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisplayKindRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StartedPairing'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /display-pairings/status:
+    post:
+      operationId: displayPairingsStatusCreate
+      description: A display polls this route, and starts a new pairing on `expired`.
+      tags:
+      - display-pairings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisplayTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingStatus'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /displays:
+    get:
+      operationId: displaysList
+      tags:
+      - displays
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Display'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: displaysCreate
+      description: |-
+        Pair the display that shows `userCode`. Errors: invalid_pairing_code, limit_reached.
+
+        Ten wrong codes within 10 minutes answer 429 for the rest of those minutes.
+      tags:
+      - displays
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PairingApprovalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Display'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /displays/{displayId}:
+    delete:
+      operationId: displaysDestroy
+      description: Revoke the display's token and end its stream.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: displayId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - displays
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /displays/this-device:
+    put:
+      operationId: displaysThisDeviceUpdate
+      description: Return a display token that lasts until this device signs out or
+        replaces it.
+      tags:
+      - displays
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisplayKindRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DisplayToken'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: displaysThisDeviceDestroy
+      tags:
+      - displays
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -1487,6 +1666,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /public/station/tickets:
+    post:
+      operationId: publicStationTicketsCreate
+      description: 'Errors: day_blocked, outside_opening_hours, queue_paused, queue_full.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StationJoinRequest'
+        required: true
+      security:
+      - displayToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationTicket'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /public/tickets/{notifyToken}:
     get:
       operationId: publicTicketsRetrieve
@@ -1750,6 +1962,7 @@ paths:
       tags:
       - queues
       security:
+      - displayToken: []
       - tokenAuth: []
       - {}
       responses:
@@ -3129,6 +3342,58 @@ components:
       - joinCount
       - noShowCount
       - servedCount
+    Display:
+      type: object
+      properties:
+        kind:
+          enum:
+          - tv
+          - station
+          type: string
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: May be empty. For an app, the member's name.
+        isApp:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - isApp
+      - kind
+      - name
+    DisplayKindRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - tv
+          - station
+          type: string
+      required:
+      - kind
+    DisplayToken:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 64
+      required:
+      - token
+    DisplayTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - token
     EditScopeRequest:
       type: object
       properties:
@@ -3682,6 +3947,29 @@ components:
       - scheduledAt
       - servicePointName
       - state
+    PairingApprovalRequest:
+      type: object
+      properties:
+        userCode:
+          type: string
+          minLength: 1
+          maxLength: 40
+        name:
+          type: string
+          maxLength: 40
+      required:
+      - userCode
+    PairingStatus:
+      type: object
+      properties:
+        status:
+          enum:
+          - pending
+          - paired
+          - expired
+          type: string
+      required:
+      - status
     PasswordChangeRequest:
       type: object
       properties:
@@ -4379,6 +4667,93 @@ components:
       - serverTime
       - servicePoints
       - version
+    StartedPairing:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 64
+        userCode:
+          type: string
+      required:
+      - token
+      - userCode
+    StationJoinRequest:
+      type: object
+      properties:
+        queueId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        priority:
+          type: boolean
+      required:
+      - name
+      - queueId
+    StationQueue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        availability:
+          $ref: '#/components/schemas/Availability'
+        waitingCount:
+          type: integer
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+          description: For somebody who joins now.
+      required:
+      - availability
+      - estimate
+      - id
+      - name
+      - waitingCount
+    StationSnapshot:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: Never decreases. Time alone doesn't raise it.
+        serverTime:
+          type: string
+          format: date-time
+        business:
+          $ref: '#/components/schemas/PublicBusiness'
+        queues:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationQueue'
+      required:
+      - business
+      - queues
+      - serverTime
+      - version
+    StationTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        queueName:
+          type: string
+        position:
+          type: integer
+          nullable: true
+      required:
+      - code
+      - id
+      - position
+      - queueName
     StatisticsHistory:
       type: object
       properties:
@@ -4397,6 +4772,8 @@ components:
       oneOf:
       - $ref: '#/components/schemas/StaffSnapshot'
       - $ref: '#/components/schemas/PublicSnapshot'
+      - $ref: '#/components/schemas/TvSnapshot'
+      - $ref: '#/components/schemas/StationSnapshot'
     Subscription:
       type: object
       properties:
@@ -4634,6 +5011,179 @@ components:
           type: string
       required:
       - token
+    TvBusiness:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Empty until the owner finishes onboarding.
+        colorHex:
+          type: string
+        logoUrl:
+          type: string
+          nullable: true
+        timezone:
+          type: string
+        nearTurnThreshold:
+          type: integer
+        displayCodesOnly:
+          type: boolean
+          description: The TV shows and speaks no name.
+        voiceOn:
+          type: boolean
+      required:
+      - colorHex
+      - displayCodesOnly
+      - logoUrl
+      - name
+      - nearTurnThreshold
+      - timezone
+      - voiceOn
+    TvCall:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+          nullable: true
+        state:
+          enum:
+          - waiting
+          - called
+          - inService
+          - done
+          - noShow
+          - gaveUp
+          - cancelled
+          type: string
+        queueName:
+          type: string
+        servicePointName:
+          type: string
+          nullable: true
+      required:
+      - code
+      - id
+      - name
+      - queueName
+      - servicePointName
+      - state
+    TvCallEvent:
+      type: object
+      properties:
+        sequence:
+          type: integer
+        occurredAt:
+          type: string
+          format: date-time
+        code:
+          type: string
+        name:
+          type: string
+          nullable: true
+        queueName:
+          type: string
+        servicePointName:
+          type: string
+          nullable: true
+      required:
+      - code
+      - name
+      - occurredAt
+      - queueName
+      - sequence
+      - servicePointName
+    TvQueue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        publicSlug:
+          type: string
+        publicUrl:
+          type: string
+        availability:
+          $ref: '#/components/schemas/Availability'
+        waitingCount:
+          type: integer
+        estimate:
+          allOf:
+          - $ref: '#/components/schemas/WaitEstimate'
+          nullable: true
+          description: For somebody who joins now.
+        nextTickets:
+          type: array
+          items:
+            $ref: '#/components/schemas/TvTicket'
+          readOnly: true
+          description: At most five, in call order.
+      required:
+      - availability
+      - estimate
+      - id
+      - name
+      - nextTickets
+      - publicSlug
+      - publicUrl
+      - waitingCount
+    TvSnapshot:
+      type: object
+      properties:
+        version:
+          type: integer
+        serverTime:
+          type: string
+          format: date-time
+        business:
+          $ref: '#/components/schemas/TvBusiness'
+        queues:
+          type: array
+          items:
+            $ref: '#/components/schemas/TvQueue'
+        currentCall:
+          allOf:
+          - $ref: '#/components/schemas/TvCall'
+          nullable: true
+        recentCalls:
+          type: array
+          items:
+            $ref: '#/components/schemas/TvCall'
+          description: Latest first.
+        recentEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/TvCallEvent'
+          description: Oldest first.
+      required:
+      - business
+      - currentCall
+      - queues
+      - recentCalls
+      - recentEvents
+      - serverTime
+      - version
+    TvTicket:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+          nullable: true
+      required:
+      - code
+      - id
+      - name
     User:
       type: object
       properties:
@@ -4659,6 +5209,9 @@ components:
       - maxMinutes
       - minMinutes
   securitySchemes:
+    displayToken:
+      type: http
+      scheme: bearer
     tokenAuth:
       type: http
       scheme: bearer

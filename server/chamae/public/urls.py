@@ -1,6 +1,6 @@
 from django.urls import path
 
-from chamae.public.views import bookings, notices, tickets
+from chamae.public.views import bookings, notices, station, tickets
 
 urlpatterns = [
     path("queues/<slug:slug>", tickets.QueueDetailView.as_view()),
@@ -14,5 +14,6 @@ urlpatterns = [
     path("tickets/<slug:notify_token>/push-subscription", notices.TicketSubscriptionView.as_view()),
     path("members/<slug:notify_token>", notices.MemberNoticesView.as_view()),
     path("members/<slug:notify_token>/push-subscription", notices.MemberSubscriptionView.as_view()),
+    path("station/tickets", station.StationJoinView.as_view()),
     path("push-key", notices.PushKeyView.as_view()),
 ]

@@ -11,6 +11,7 @@ from chamae.accounts.models import DeviceToken
 from chamae.board.snapshots import Audience, encode_snapshot
 from chamae.board.state import get_board_state
 from chamae.businesses.subscription import SubscriptionExpiredError
+from chamae.displays.models import Display
 
 HEARTBEAT_FRAME = b"event: heartbeat\ndata: {}\n\n"
 
@@ -53,4 +54,6 @@ def _build_frame(business_id: UUID, audience: Audience) -> bytes | None:
 def _find_valid_token_digests(business_id: UUID, grants: Collection[StreamGrant]) -> set[str]:
     digests = [grant.token_digest for grant in grants if grant.token_digest]
     tokens = DeviceToken.objects.filter(key__in=digests, user__member__business_id=business_id)
-    return set(tokens.values_list("key", flat=True))
+    displays = Display.objects.filter(token_digest__in=digests, business_id=business_id)
+    display_digests = displays.order_by().values_list("token_digest", flat=True)
+    return set(tokens.values_list("key", flat=True).union(display_digests))

@@ -9,15 +9,19 @@ from rest_framework.request import Request
 
 from chamae.accounts.authentication import BearerAuthentication
 from chamae.accounts.models import DeviceToken
+from chamae.board.serializers.displays import StationSnapshotSerializer, TvSnapshotSerializer
 from chamae.board.serializers.snapshots import PublicSnapshotSerializer, StaffSnapshotSerializer
 from chamae.board.snapshots import Audience, AudienceKind, encode_snapshot
 from chamae.board.state import get_board_state
 from chamae.board.streams.frames import StreamGrant
 from chamae.board.streams.hub import stream_hub
 from chamae.businesses.access import ALL_STAFF, StaffView, require_member
+from chamae.businesses.models import Business
 from chamae.businesses.subscription import require_subscription
 from chamae.core.throttles import PublicReadThrottle
 from chamae.core.views import ApiView
+from chamae.displays.authentication import DisplayAuthentication
+from chamae.displays.models import Display
 from chamae.queues.models import Queue
 from chamae.queues.selectors import filter_active_queues
 
@@ -37,14 +41,19 @@ class BoardView(StaffView):
         responses={
             (200, "text/event-stream"): PolymorphicProxySerializer(
                 "StreamSnapshot",
-                [StaffSnapshotSerializer, PublicSnapshotSerializer],
+                [
+                    StaffSnapshotSerializer,
+                    PublicSnapshotSerializer,
+                    TvSnapshotSerializer,
+                    StationSnapshotSerializer,
+                ],
                 resource_type_field_name=None,
             )
         }
     )
 )
 class EventStreamView(ApiView):
-    authentication_classes = [BearerAuthentication]
+    authentication_classes = [DisplayAuthentication, BearerAuthentication]
     permission_classes = [AllowAny]
     throttle_classes = [PublicReadThrottle]
 
@@ -64,11 +73,20 @@ class EventStreamView(ApiView):
 def _authorize_stream(request: Request, queue_id: UUID | None) -> StreamGrant:
     if isinstance(request.auth, DeviceToken):
         business = require_member(request.auth.user).business
-        if queue_id:
-            get_object_or_404(filter_active_queues(business), id=queue_id)
-        return StreamGrant(business.id, Audience(AudienceKind.STAFF, queue_id), request.auth.key)
+        return _create_grant(business, Audience(AudienceKind.STAFF, queue_id), request.auth.key)
+    if isinstance(request.auth, Display):
+        display = request.auth
+        require_subscription(display.business)
+        audience = Audience(AudienceKind(display.kind), queue_id)
+        return _create_grant(display.business, audience, display.token_digest)
     if queue_id is None:
         raise NotAuthenticated
     queue = get_object_or_404(Queue.objects.filter_active().select_related("business"), id=queue_id)
     require_subscription(queue.business)
     return StreamGrant(queue.business_id, Audience(AudienceKind.CUSTOMER, queue_id))
+
+
+def _create_grant(business: Business, audience: Audience, token_digest: str) -> StreamGrant:
+    if audience.queue_id:
+        get_object_or_404(filter_active_queues(business), id=audience.queue_id)
+    return StreamGrant(business.id, audience, token_digest)
