@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { Adapters } from '../../src/adapters/types';
 import { App } from '../../src/App';
+import type { Preferences } from '../../src/features/preferences';
 import { i18n } from '../../src/i18n';
 import { FakeServer, type FakeAccount } from '../fakeServer/FakeServer';
 import { FakeXmlHttpRequest } from '../fakeServer/FakeXmlHttpRequest';
@@ -35,10 +36,20 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await advanceTime();
 }
 
+/** Sets the device's preferences. Call it before the app starts. */
+export async function storePreferences(preferences: Partial<Preferences>): Promise<void> {
+  // redux-persist encodes each value, and then the whole object.
+  const entries = Object.entries({ language: 'en', ...preferences }).map(([name, value]) => [
+    name,
+    JSON.stringify(value),
+  ]);
+  await AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(Object.fromEntries(entries)));
+}
+
 /** Starts the whole app, in English. */
 export async function renderApp(adapters: Adapters = createFakeAdapters()): Promise<Adapters> {
   if (!(await AsyncStorage.getItem(PREFERENCES_KEY))) {
-    await AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify({ language: JSON.stringify('en') }));
+    await storePreferences({});
   }
   render(<App adapters={adapters} serverUrl="https://chamae.test" />);
   await advanceTime();

@@ -7,13 +7,15 @@ interface RowLabelProps {
   label: string;
   hint?: string;
   color?: ColorRole;
+  /** Truncates the label after this many lines. */
+  maxLineCount?: number;
 }
 
 /** The label and hint that fill the middle of a row. */
-export function RowLabel({ label, hint, color }: RowLabelProps) {
+export function RowLabel({ label, hint, color, maxLineCount }: RowLabelProps) {
   return (
     <View style={styles.container}>
-      <Text variant="row" color={color}>
+      <Text variant="row" color={color} numberOfLines={maxLineCount}>
         {label}
       </Text>
       {!!hint && (

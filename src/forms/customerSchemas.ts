@@ -21,10 +21,10 @@ export const customerNameSchema = z
 export const optionalPhoneSchema = z
   .string()
   .trim()
-  .refine((text) => !LOCAL_NUMBER_PATTERN.test(getDigits(text)), {
-    ...withMessage('errors.phone_missing_area_code'),
-    abort: true,
-  })
+  .refine(
+    (text) => !LOCAL_NUMBER_PATTERN.test(getDigits(text)),
+    withMessage('errors.phone_missing_area_code'),
+  )
   .refine(
     (text) => text === '' || PHONE_PATTERN.test(getDigits(text)),
     withMessage('errors.invalid_phone'),

@@ -3,6 +3,7 @@ import {
   pressButton,
   renderSignedInApp,
   startFakeServer,
+  storePreferences,
 } from '../../../dev/jest/renderApp';
 
 const FIRST_CALL = 'Ticket A, zero, zero, one. Ana. Cadeira 1.';
@@ -71,6 +72,28 @@ test('a join plays its sound and speaks the name on another screen', async () =>
 
   expect(adapters.soundPlayer.play.mock.calls).toEqual([['join']]);
   expect(speechLog).toEqual(['Caio joined the queue.']);
+});
+
+test('the join sound can be switched off alone', async () => {
+  await storePreferences({ isJoinSoundOn: false });
+  const { business, adapters, speechLog } = await openBoard();
+
+  business.addTicket({ name: 'Caio' });
+  await advanceTime();
+
+  expect(adapters.soundPlayer.play).not.toHaveBeenCalled();
+  expect(speechLog).toEqual(['Caio joined the queue.']);
+});
+
+test("the joiner's name can be switched off alone", async () => {
+  await storePreferences({ isJoinerNameSpoken: false });
+  const { business, adapters, speechLog } = await openBoard();
+
+  business.addTicket({ name: 'Caio' });
+  await advanceTime();
+
+  expect(adapters.soundPlayer.play.mock.calls).toEqual([['join']]);
+  expect(speechLog).toEqual([]);
 });
 
 test("calls are silent when the business's voice is off", async () => {

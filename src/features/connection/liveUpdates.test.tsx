@@ -84,3 +84,28 @@ test('a call that loses its connection answers "Connection needed" and is never 
   await advanceTime(60_000);
   expect(business.listTickets()[0].state).toBe('waiting');
 });
+
+test('a stream is reopened after 2 million characters, and loses no update', async () => {
+  const { server, owner, business } = startFakeServer();
+  await renderSignedInApp(owner);
+  business.settings.logoUrl = 'x'.repeat(2_000_000);
+  business.publishChange();
+  business.settings.logoUrl = null;
+
+  business.addTicket({ name: 'Ana' });
+  await advanceTime();
+
+  expect(server.requests.filter(({ route }) => route === 'GET /business/events')).toHaveLength(2);
+  expect(getVisibleCodes()).toEqual(['A001']);
+});
+
+test("wait times follow the server's clock", async () => {
+  const { owner, business } = startFakeServer();
+  business.addTicket({ name: 'Ana' });
+  const buildSnapshot = business.buildSnapshot.bind(business);
+  business.buildSnapshot = () => ({ ...buildSnapshot(), serverTime: '2026-03-07T10:12:30-03:00' });
+
+  await renderSignedInApp(owner);
+
+  expect(screen.getByText('12 min')).toBeVisible();
+});

@@ -25,8 +25,8 @@ export const board: Translation<typeof source> = {
   },
   sources: {
     web: 'Joined by QR',
-    counter: 'Counter',
-    station: 'Station',
+    counter: 'Added at the counter',
+    station: 'Joined at the station',
     booking: 'Booked',
   },
   priorityReasons: {

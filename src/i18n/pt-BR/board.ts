@@ -22,8 +22,8 @@ export const board = {
   },
   sources: {
     web: 'Entrou pelo QR',
-    counter: 'Balcão',
-    station: 'Totem',
+    counter: 'Entrou no balcão',
+    station: 'Entrou pelo totem',
     booking: 'Agendado',
   },
   priorityReasons: {

@@ -8,6 +8,7 @@ import type { BoardQueue } from '../../api/board';
 import { Button, IconButton, screenStyles } from '../../components';
 import { useIsOffline } from '../../features/connection';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getWaitingTickets } from './boardModel';
 import type { TicketActions } from './useTicketActions';
 
@@ -16,6 +17,7 @@ export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: Ti
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { isBusy, runGuarded } = useGuardedAction();
+  const callIcon = useIsNarrowScreen() ? undefined : Megaphone;
 
   const [nextTicket] = getWaitingTickets(queue);
   const callLabel = [t('board.callNext'), nextTicket?.code].filter(Boolean).join(' · ');
@@ -33,7 +35,7 @@ export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: Ti
       />
       <Button
         label={isOffline ? t('errors.network_error') : callLabel}
-        icon={isOffline ? WifiOff : Megaphone}
+        icon={isOffline ? WifiOff : callIcon}
         size="large"
         isDisabled={isOffline}
         isLoading={isBusy}

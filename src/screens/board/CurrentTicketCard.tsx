@@ -9,6 +9,7 @@ import type { Ticket } from '../../api/tickets';
 import { Badge, Button, Card, IconButton, Text } from '../../components';
 import { useServerNow } from '../../features/connection';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { radius, spacing, useTheme } from '../../theme';
 import { countWholeMinutes, formatStopwatch, getStateStartTime } from './boardModel';
 import { describeTicket } from './describeTicket';
@@ -44,6 +45,7 @@ export function CurrentTicketCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isBusy, runGuarded } = useGuardedAction();
+  const RepeatButton = useIsNarrowScreen() ? IconButton : Button;
   const runAction = (action: TicketAction) => runGuarded(() => actions.runAction(action, ticket));
 
   const isCalled = ticket.state === 'called';
@@ -82,7 +84,8 @@ export function CurrentTicketCard({
           onPress={() => runAction(mainAction)}
         />
         {isCalled && (
-          <Button
+          <RepeatButton
+            size="regular"
             label={t('board.repeat')}
             icon={Volume2}
             variant="secondary"
@@ -113,6 +116,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  mainButton: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  mainButton: { flex: 1 },
 });

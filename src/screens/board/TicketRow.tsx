@@ -57,7 +57,7 @@ function TicketRowView({ ticket, onPress, ...edges }: TicketRowProps) {
         onPress={() => onPress(ticket.id)}
       >
         <TicketCode ticket={ticket} />
-        <RowLabel label={ticket.name} hint={describeTicket(ticket, t)} />
+        <RowLabel label={ticket.name} hint={describeTicket(ticket, t)} maxLineCount={2} />
         <WaitTime joinedAt={ticket.joinedAt} />
         <Icon icon={EllipsisVertical} color="textSecondary" />
       </Touchable>

@@ -13,6 +13,7 @@ export function UndoBar({ dismissal, actions }: { dismissal: Dismissal; actions:
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { transition, ticket, occurredAt } = dismissal;
+  const [firstName] = ticket.name.split(' ');
 
   if (useServerNow(5_000) - occurredAt >= UNDO_WINDOW_MS) {
     return null;
@@ -20,7 +21,7 @@ export function UndoBar({ dismissal, actions }: { dismissal: Dismissal; actions:
   return (
     <View role="status" aria-live="polite" style={[styles.bar, { backgroundColor: colors.inset }]}>
       <Text variant="label" numberOfLines={2} style={styles.message}>
-        {t(`board.dismissed.${transition}`, { code: ticket.code, name: ticket.name })}
+        {t(`board.dismissed.${transition}`, { code: ticket.code, name: firstName })}
       </Text>
       <Button
         label={t('common.undo')}
