@@ -5011,6 +5011,25 @@ components:
           type: string
       required:
       - token
+    TvBooking:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        name:
+          type: string
+          nullable: true
+        queueName:
+          type: string
+      required:
+      - id
+      - name
+      - queueName
+      - start
     TvBusiness:
       type: object
       properties:
@@ -5156,12 +5175,18 @@ components:
           items:
             $ref: '#/components/schemas/TvCall'
           description: Latest first.
+        bookings:
+          type: array
+          items:
+            $ref: '#/components/schemas/TvBooking'
+          description: Today's next ones, by start time.
         recentEvents:
           type: array
           items:
             $ref: '#/components/schemas/TvCallEvent'
           description: Oldest first.
       required:
+      - bookings
       - business
       - currentCall
       - queues
