@@ -16,6 +16,7 @@
   flex-shrink: 0;
   width: 2.75em;
   height: 2.75em;
+  border: 2px solid var(--on-header);
   border-radius: 0.75em;
   background: var(--white);
   object-fit: contain;

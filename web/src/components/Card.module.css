@@ -12,7 +12,7 @@
   gap: 14px;
   padding: 22px 20px;
   border-radius: 22px;
-  box-shadow: 0 14px 24px -22px var(--scrim);
+  box-shadow: 0 10px 28px -24px var(--scrim);
 }
 
 .link {

@@ -2,11 +2,16 @@ import { useRef, useState } from 'preact/hooks';
 import { v4 as createUuid } from 'uuid';
 import { type ApiError, requireApiError } from '../api/client';
 
-export interface Mutation<Input> {
-  /** Sends `input`. A failure is reported in `error`, and a call while pending is ignored. */
-  mutate(input: Input): Promise<void>;
+interface MutationState<Input> {
   isPending: boolean;
   error?: ApiError;
+  /** The input that `error` is about. A form hides a field's error once its value differs. */
+  failedInput?: Input;
+}
+
+export interface Mutation<Input> extends MutationState<Input> {
+  /** Sends `input`. A failure is reported in `error`, and a call while pending is ignored. */
+  mutate(input: Input): Promise<void>;
 }
 
 /**
@@ -16,9 +21,7 @@ export interface Mutation<Input> {
 export function useMutation<Input = void>(
   sendInput: (input: Input, idempotencyKey: string) => Promise<unknown>,
 ): Mutation<Input> {
-  const [state, setState] = useState<{ isPending: boolean; error?: ApiError }>({
-    isPending: false,
-  });
+  const [state, setState] = useState<MutationState<Input>>({ isPending: false });
   const isInFlight = useRef(false);
   const failedAttempt = useRef<{ inputJson: string; idempotencyKey: string }>();
 
@@ -38,7 +41,7 @@ export function useMutation<Input = void>(
       setState({ isPending: false });
     } catch (caught) {
       failedAttempt.current = { inputJson, idempotencyKey };
-      setState({ isPending: false, error: requireApiError(caught) });
+      setState({ isPending: false, error: requireApiError(caught), failedInput: input });
     } finally {
       isInFlight.current = false;
     }

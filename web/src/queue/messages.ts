@@ -33,11 +33,11 @@ export const queueMessages = defineMessages({
       },
       queue_paused: {
         title: 'Fila pausada',
-        text: 'Não estamos dando novas senhas agora. Esta página avisa quando a fila reabrir.',
+        text: 'Não estamos dando novas senhas agora. Esta página se atualiza sozinha.',
       },
       queue_full: {
         title: 'Fila lotada',
-        text: 'Não há mais vagas no momento. Esta página avisa quando abrir uma.',
+        text: 'Não há mais vagas no momento. Esta página se atualiza sozinha.',
       },
     },
     savedTicket: 'Senha neste celular',
@@ -69,11 +69,11 @@ export const queueMessages = defineMessages({
       outside_opening_hours: { title: 'Closed now', text: "It's outside our opening hours." },
       queue_paused: {
         title: 'Queue paused',
-        text: "We aren't giving out tickets right now. This page will show when the queue reopens.",
+        text: "We aren't giving out tickets right now. This page updates by itself.",
       },
       queue_full: {
         title: 'Queue full',
-        text: 'There is no room right now. This page will show when there is.',
+        text: 'There is no room right now. This page updates by itself.',
       },
     },
     savedTicket: 'Ticket on this phone',

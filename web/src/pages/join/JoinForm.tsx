@@ -40,8 +40,8 @@ async function joinQueue(slug: string, body: JoinValues, idempotencyKey: string)
 export function JoinForm({ queue }: { queue: PublicQueue }) {
   const [values, setValues] = useState<JoinValues>({ name: '', phone: '', priority: false });
   const [reasonError, setReasonError] = useState<string>();
-  const { mutate, isPending, error } = useMutation((body: JoinValues, idempotencyKey) =>
-    joinQueue(queue.publicSlug, body, idempotencyKey),
+  const { mutate, isPending, error, failedInput } = useMutation(
+    (body: JoinValues, idempotencyKey) => joinQueue(queue.publicSlug, body, idempotencyKey),
   );
   const updateValues = (change: Partial<JoinValues>) =>
     setValues((current) => ({ ...current, ...change }));
@@ -80,7 +80,7 @@ export function JoinForm({ queue }: { queue: PublicQueue }) {
           autocapitalize="words"
           value={values.name}
           onChange={(name) => updateValues({ name })}
-          error={nameError}
+          error={values.name === failedInput?.name ? nameError : undefined}
         />
         <TextField
           label={queueMessages.phone}
@@ -90,7 +90,7 @@ export function JoinForm({ queue }: { queue: PublicQueue }) {
           placeholder="(00) 00000-0000"
           value={values.phone}
           onChange={(phone) => updateValues({ phone })}
-          error={phoneError}
+          error={values.phone === failedInput?.phone ? phoneError : undefined}
         />
         <PriorityFields value={values} onChange={updateValues} error={reasonError} />
         {error && !hasFieldError && <Banner tone="danger">{describeJoinError(error)}</Banner>}

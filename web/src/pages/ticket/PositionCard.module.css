@@ -26,7 +26,6 @@
   display: grid;
   flex: 1;
   align-content: start;
-  min-width: 0;
   padding: 0 4px;
 }
 
@@ -39,6 +38,10 @@
   font-weight: 900;
   letter-spacing: -0.04em;
   line-height: 1.15;
+}
+
+.estimate {
+  white-space: nowrap;
 }
 
 .position {

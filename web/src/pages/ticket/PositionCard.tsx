@@ -26,7 +26,7 @@ export function PositionCard({ ticket, isNear }: { ticket: OwnTicket; isNear: bo
         </p>
         {estimate && (
           <p>
-            <strong>{formatWaitRange(estimate)}</strong>{' '}
+            <strong class={styles.estimate}>{formatWaitRange(estimate)}</strong>{' '}
             <span class={styles.label}>{messages.waitMinutes}</span>
           </p>
         )}

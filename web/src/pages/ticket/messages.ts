@@ -56,7 +56,7 @@ export const messages = defineMessages({
     peopleAhead: (count) => (count === 1 ? 'person ahead of you' : 'people ahead of you'),
     youAreNext: "You're next",
     waitMinutes: 'minutes to wait',
-    steps: ['In the queue', 'Almost there', 'Your turn'],
+    steps: ['Waiting', 'Almost', 'Your turn'],
     walkAway: 'Feel free to step out',
     stayClose: 'Stay close',
     nearTurnHint: (count) =>

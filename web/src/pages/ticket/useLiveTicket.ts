@@ -11,14 +11,14 @@ async function fetchPageData(notifyToken: string) {
 /**
  * Returns the customer's ticket, with its live fields from the queue's stream. A snapshot lists
  * only open tickets, so the final state of one that leaves it is fetched. The stream stays open
- * after that, because an undo by the staff brings the ticket back.
+ * after that, because an undo by the staff can bring back any ticket that is not `done`.
  */
 export function useLiveTicket(notifyToken: string) {
   const { data, error, refetch } = useQuery(
     useCallback(() => fetchPageData(notifyToken), [notifyToken]),
   );
   const ownTicket = data?.ticket;
-  const stream = useQueueStream(ownTicket?.queueId);
+  const stream = useQueueStream(ownTicket?.state === 'done' ? undefined : ownTicket?.queueId);
   const { snapshot } = stream;
   const liveFields = snapshot?.tickets.find(({ id }) => id === ownTicket?.id);
 
@@ -29,10 +29,12 @@ export function useLiveTicket(notifyToken: string) {
     }
   }, [hasLeftSnapshot, refetch]);
 
-  // Until that fetch returns, the last live fields are newer than `ownTicket`.
+  // The last live fields stay until a fetch returns. An open stream outranks any fetch.
   const lastLive = useRef<{ ownTicket?: OwnTicket; fields?: typeof liveFields }>({});
-  if (liveFields || lastLive.current.ownTicket !== ownTicket) {
+  if (liveFields && stream.status === 'open') {
     lastLive.current = { ownTicket, fields: liveFields };
+  } else if (lastLive.current.ownTicket !== ownTicket) {
+    lastLive.current = { ownTicket };
   }
 
   const ticket = ownTicket && { ...ownTicket, ...lastLive.current.fields };
