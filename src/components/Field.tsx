@@ -34,7 +34,7 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
 const styles = StyleSheet.create({ field: { gap: 6 } });
 
 /** The bordered box that text and picker fields share. */
-export const createInputBoxStyles = ({ colors }: Theme) =>
+export const createInputBoxStyles = ({ colors, scheme }: Theme) =>
   StyleSheet.create({
     box: {
       minHeight: sizes.input,
@@ -46,7 +46,7 @@ export const createInputBoxStyles = ({ colors }: Theme) =>
       borderWidth: 1.5,
       borderColor: colors.border,
       borderRadius: radius.control,
-      backgroundColor: colors.card,
+      backgroundColor: scheme === 'dark' ? colors.page : colors.card,
     },
     focused: { borderColor: colors.brand },
     invalid: { borderColor: colors.danger },
