@@ -9,6 +9,7 @@ api_patterns = [
     path("", include("chamae.appointments.urls")),
     path("", include("chamae.expenses.urls")),
     path("", include("chamae.displays.urls")),
+    path("", include("chamae.registers.urls")),
     path("", include("chamae.board.urls")),
     path("", include("chamae.reports.urls")),
     path("public/", include("chamae.public.urls")),

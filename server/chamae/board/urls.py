@@ -1,11 +1,10 @@
 from django.urls import path
 
-from chamae.board.views import queues, snapshots, tickets
+from chamae.board.views import finish, queues, snapshots, tickets
 from chamae.queues.services import transitions
 
 TRANSITION_BY_ACTION = {
     "arrived": transitions.start_service,
-    "finish": transitions.finish_service,
     "noshow": transitions.mark_no_show,
     "gaveup": transitions.mark_gave_up,
     "skip": transitions.skip_turn,
@@ -25,6 +24,7 @@ urlpatterns = [
     path("queues/<uuid:queue_id>/call-next", tickets.CallNextView.as_view()),
     path("tickets/<uuid:ticket_id>", tickets.TicketView.as_view()),
     path("tickets/<uuid:ticket_id>/call", tickets.TicketCallView.as_view()),
+    path("tickets/<uuid:ticket_id>/finish", finish.TicketFinishView.as_view()),
     *(
         path(
             f"tickets/<uuid:ticket_id>/{action}",
