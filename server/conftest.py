@@ -25,8 +25,8 @@ def clock():
 
 @pytest.fixture
 def business(db, request):
-    """A business with no opening hours. Its clock is frozen unless the test uses `live_server`."""
-    if "live_server" not in request.fixturenames:
+    """A business with no opening hours. Time is frozen unless the test uses `uvicorn_server`."""
+    if "uvicorn_server" not in request.fixturenames:
         request.getfixturevalue("clock")
     return factories.BusinessFactory()
 
@@ -79,7 +79,7 @@ def push_sender():
 
 
 @pytest.fixture
-def live_server(transactional_db):
-    """A real uvicorn process on the test database. It replaces pytest-django's WSGI fixture."""
+def uvicorn_server(transactional_db):
+    """A real uvicorn process on the test database."""
     with run_live_server() as server:
         yield server
