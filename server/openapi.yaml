@@ -636,6 +636,70 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /cash-moves/{moveId}:
+    patch:
+      operationId: cashMovesPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: moveId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cash-moves
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCashMoveFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashMove'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: cashMovesDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: moveId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cash-moves
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /display-pairings:
     post:
       operationId: displayPairingsCreate
@@ -1299,6 +1363,47 @@ paths:
               schema:
                 $ref: '#/components/schemas/NoticePage'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /pix-account:
+    put:
+      operationId: pixAccountUpdate
+      tags:
+      - pix-account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PixAccountRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PixAccount'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: pixAccountDestroy
+      tags:
+      - pix-account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -2162,6 +2267,267 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /register:
+    get:
+      operationId: currentRegisterRetrieve
+      description: Return today's open register, or else the one closed last today.
+        404 with neither.
+      tags:
+      - register
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    post:
+      operationId: registerCreate
+      description: Open today's register, or answer 200 with the open one. An attendant
+        gets no amounts.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - register
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterOpenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenedRegister'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenedRegister'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /register/{registerId}:
+    get:
+      operationId: registerRetrieve
+      parameters:
+      - in: path
+        name: registerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - register
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    patch:
+      operationId: registerPartialUpdate
+      description: 'Error: register_not_closed.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: registerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - register
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRegisterCorrectionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /register/{registerId}/cash-moves:
+    post:
+      operationId: registerCashMovesCreate
+      description: 'A closed register accepts the move and becomes edited. Error:
+        duplicate_id.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: registerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - register
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashMoveCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashMove'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /register/{registerId}/close:
+    post:
+      operationId: registerCloseCreate
+      description: 'Error: register_already_closed.'
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: registerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - register
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterCloseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /register/history:
+    get:
+      operationId: registerHistoryList
+      description: List registers, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - closed
+          type: string
+          minLength: 1
+      tags:
+      - register
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRegisterSummaryList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /register/status:
+    get:
+      operationId: registerStatusRetrieve
+      description: Return what taking a payment needs, with no amounts.
+      tags:
+      - register
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegisterStatus'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /service-points:
     get:
       operationId: servicePointsList
@@ -2271,6 +2637,70 @@ paths:
         required: true
       tags:
       - service-points
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+  /service-records/{recordId}:
+    patch:
+      operationId: serviceRecordsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: recordId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - service-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedServiceRecordFieldsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceRecord'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+    delete:
+      operationId: serviceRecordsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: recordId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - service-records
       security:
       - tokenAuth: []
       responses:
@@ -2610,7 +3040,7 @@ paths:
   /tickets/{ticketId}/finish:
     post:
       operationId: ticketsFinishCreate
-      description: 'Errors: invalid_transition, version_conflict.'
+      description: 'Errors: invalid_transition, version_conflict, register_not_open.'
       parameters:
       - in: header
         name: Idempotency-Key
@@ -2629,7 +3059,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/TicketActionRequest'
+              $ref: '#/components/schemas/TicketFinishRequest'
       security:
       - tokenAuth: []
       responses:
@@ -3270,6 +3700,76 @@ components:
           format: uuid
       required:
       - servicePointId
+    CashMove:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        registerId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        edited:
+          type: boolean
+        type:
+          enum:
+          - withdrawal
+          - advance
+          type: string
+        amountCents:
+          type: integer
+        note:
+          type: string
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+        memberName:
+          type: string
+          nullable: true
+      required:
+      - amountCents
+      - createdAt
+      - edited
+      - id
+      - memberId
+      - memberName
+      - note
+      - registerId
+      - type
+    CashMoveCreateRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - withdrawal
+          - advance
+          type: string
+        amountCents:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+        note:
+          type: string
+          maxLength: 80
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who received an advance.
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          description: Clamped between the register's opening and the server's time.
+      required:
+      - amountCents
+      - type
     DayStatistics:
       type: object
       properties:
@@ -3403,6 +3903,34 @@ components:
           - following
           type: string
           description: 'Default: this.'
+    EntryValues:
+      type: object
+      properties:
+        amountCents:
+          type: integer
+        ticketCode:
+          type: string
+        serviceName:
+          type: string
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+        type:
+          enum:
+          - withdrawal
+          - advance
+          type: string
+        note:
+          type: string
+        memberName:
+          type: string
+          nullable: true
+      required:
+      - amountCents
     Error:
       type: object
       properties:
@@ -3751,6 +4279,10 @@ components:
           type: string
       required:
       - url
+    OpenedRegister:
+      oneOf:
+      - $ref: '#/components/schemas/Register'
+      - $ref: '#/components/schemas/RegisterReference'
     OpeningHours:
       type: object
       properties:
@@ -3947,6 +4479,25 @@ components:
       - scheduledAt
       - servicePointName
       - state
+    PaginatedRegisterSummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        next:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cD00ODY%3D"
+        previous:
+          type: string
+          nullable: true
+          format: uri
+          example: http://api.example.org/accounts/?cursor=cj0xJnA9NDg3
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegisterSummary'
     PairingApprovalRequest:
       type: object
       properties:
@@ -4091,6 +4642,26 @@ components:
           items:
             $ref: '#/components/schemas/OpeningHoursRequest'
           maxItems: 7
+    PatchedCashMoveFieldsRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - withdrawal
+          - advance
+          type: string
+        amountCents:
+          type: integer
+          maximum: 100000000
+          minimum: 1
+        note:
+          type: string
+          maxLength: 80
+        memberId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who received an advance.
     PatchedExpenseGroupRequest:
       type: object
       properties:
@@ -4166,6 +4737,17 @@ components:
           type: string
           minLength: 1
           maxLength: 40
+    PatchedRegisterCorrectionRequest:
+      type: object
+      properties:
+        openingFloatCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        countedCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
     PatchedServicePointRequest:
       type: object
       properties:
@@ -4173,6 +4755,23 @@ components:
           type: string
           minLength: 1
           maxLength: 40
+    PatchedServiceRecordFieldsRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        priceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
     PatchedServiceRequest:
       type: object
       properties:
@@ -4213,6 +4812,61 @@ components:
         expectedVersion:
           type: integer
           minimum: 1
+    PixAccount:
+      type: object
+      properties:
+        keyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+        key:
+          type: string
+          description: 'Errors: invalid_pix_<keyType>, invalid_phone, phone_missing_area_code.'
+          maxLength: 77
+        merchantName:
+          type: string
+          maxLength: 60
+        merchantCity:
+          type: string
+          maxLength: 60
+      required:
+      - key
+      - keyType
+      - merchantCity
+      - merchantName
+    PixAccountRequest:
+      type: object
+      properties:
+        keyType:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+        key:
+          type: string
+          minLength: 1
+          description: 'Errors: invalid_pix_<keyType>, invalid_phone, phone_missing_area_code.'
+          maxLength: 77
+        merchantName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        merchantCity:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - key
+      - keyType
+      - merchantCity
+      - merchantName
     PublicBusiness:
       type: object
       properties:
@@ -4491,6 +5145,228 @@ components:
       - source
       - ticketId
       - type
+    Register:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dayKey:
+          type: string
+          format: date
+        state:
+          enum:
+          - open
+          - closed
+          type: string
+        openedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        edited:
+          type: boolean
+          description: Whether anything changed after closing.
+        openingFloatCents:
+          type: integer
+        takingsCents:
+          type: integer
+        takingsCentsByMethod:
+          $ref: '#/components/schemas/TakingsByMethod'
+        withdrawalCents:
+          type: integer
+        advanceCents:
+          type: integer
+        expectedCents:
+          type: integer
+          description: Float + cash service records - withdrawals - advances.
+        countedCents:
+          type: integer
+          nullable: true
+        differenceCents:
+          type: integer
+          nullable: true
+          description: Counted - expected.
+        openedByName:
+          type: string
+        serviceRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceRecord'
+          description: Newest first.
+        cashMoves:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashMove'
+          description: Newest first.
+        edits:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegisterEdit'
+          description: Newest first.
+      required:
+      - advanceCents
+      - cashMoves
+      - closedAt
+      - countedCents
+      - dayKey
+      - differenceCents
+      - edited
+      - edits
+      - expectedCents
+      - id
+      - openedAt
+      - openedByName
+      - openingFloatCents
+      - serviceRecords
+      - state
+      - takingsCents
+      - takingsCentsByMethod
+      - withdrawalCents
+    RegisterCloseRequest:
+      type: object
+      properties:
+        countedCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+      required:
+      - countedCents
+    RegisterEdit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        authorName:
+          type: string
+        subject:
+          enum:
+          - openingFloat
+          - countedAmount
+          - serviceRecord
+          - cashMove
+          type: string
+        before:
+          allOf:
+          - $ref: '#/components/schemas/EntryValues'
+          nullable: true
+          description: Null for an addition.
+        after:
+          allOf:
+          - $ref: '#/components/schemas/EntryValues'
+          nullable: true
+          description: Null for a deletion.
+      required:
+      - after
+      - authorName
+      - before
+      - createdAt
+      - id
+      - subject
+    RegisterOpenRequest:
+      type: object
+      properties:
+        openingFloatCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+      required:
+      - openingFloatCents
+    RegisterReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dayKey:
+          type: string
+          format: date
+        state:
+          enum:
+          - open
+          - closed
+          type: string
+      required:
+      - dayKey
+      - id
+      - state
+    RegisterStatus:
+      type: object
+      properties:
+        isOpen:
+          type: boolean
+        pixAccount:
+          allOf:
+          - $ref: '#/components/schemas/PixAccount'
+          nullable: true
+      required:
+      - isOpen
+      - pixAccount
+    RegisterSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dayKey:
+          type: string
+          format: date
+        state:
+          enum:
+          - open
+          - closed
+          type: string
+        openedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        edited:
+          type: boolean
+          description: Whether anything changed after closing.
+        openingFloatCents:
+          type: integer
+        takingsCents:
+          type: integer
+        takingsCentsByMethod:
+          $ref: '#/components/schemas/TakingsByMethod'
+        withdrawalCents:
+          type: integer
+        advanceCents:
+          type: integer
+        expectedCents:
+          type: integer
+          description: Float + cash service records - withdrawals - advances.
+        countedCents:
+          type: integer
+          nullable: true
+        differenceCents:
+          type: integer
+          nullable: true
+          description: Counted - expected.
+      required:
+      - advanceCents
+      - closedAt
+      - countedCents
+      - dayKey
+      - differenceCents
+      - edited
+      - expectedCents
+      - id
+      - openedAt
+      - openingFloatCents
+      - state
+      - takingsCents
+      - takingsCentsByMethod
+      - withdrawalCents
     ServedCount:
       type: object
       properties:
@@ -4550,6 +5426,84 @@ components:
           maxLength: 40
       required:
       - name
+    ServiceRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        registerId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        edited:
+          type: boolean
+        serviceId:
+          type: string
+          format: uuid
+        priceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+        serviceName:
+          type: string
+        ticketId:
+          type: string
+          format: uuid
+        ticketCode:
+          type: string
+        customerName:
+          type: string
+          description: Empty once the retention period has passed.
+        attendantUid:
+          type: string
+          format: uuid
+        attendantName:
+          type: string
+      required:
+      - attendantName
+      - attendantUid
+      - createdAt
+      - customerName
+      - edited
+      - id
+      - method
+      - priceCents
+      - registerId
+      - serviceId
+      - serviceName
+      - ticketCode
+      - ticketId
+    ServiceRecordFieldsRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        priceCents:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        method:
+          enum:
+          - cash
+          - pix
+          - debit
+          - credit
+          type: string
+      required:
+      - method
+      - priceCents
+      - serviceId
     ServiceRequest:
       type: object
       properties:
@@ -4810,6 +5764,22 @@ components:
           nullable: true
       required:
       - status
+    TakingsByMethod:
+      type: object
+      properties:
+        cash:
+          type: integer
+        pix:
+          type: integer
+        debit:
+          type: integer
+        credit:
+          type: integer
+      required:
+      - cash
+      - credit
+      - debit
+      - pix
     TeamMember:
       type: object
       properties:
@@ -5004,6 +5974,16 @@ components:
           description: Clamped to the server's time.
       required:
       - name
+    TicketFinishRequest:
+      type: object
+      properties:
+        expectedVersion:
+          type: integer
+          minimum: 1
+        serviceRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceRecordFieldsRequest'
     Token:
       type: object
       properties:
