@@ -10,6 +10,10 @@ const DATE_TIME_STYLES = {
   numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
+  shortWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateTimeStyle = keyof typeof DATE_TIME_STYLES;
@@ -73,4 +77,9 @@ export function formatPhone(phone: string): string {
 export function formatWaitRange(estimate: { minMinutes: number; maxMinutes: number }): string {
   const { minMinutes, maxMinutes } = estimate;
   return minMinutes === maxMinutes ? `${maxMinutes}` : `${minMinutes}–${maxMinutes}`;
+}
+
+/** Portuguese writes months and weekdays in lower case, which a heading must not start with. */
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

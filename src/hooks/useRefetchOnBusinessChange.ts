@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { boardApi } from '../api/board';
@@ -5,16 +6,20 @@ import { useAppSelector } from '../store';
 
 const selectBoard = boardApi.endpoints.getBoard.select();
 
-/** Calls a query's `refetch` whenever anything in the business changes, on any device. */
+/**
+ * Calls a query's `refetch` whenever anything in the business changes, on any device. Drawer
+ * screens stay mounted, so one that is out of focus waits until it is shown again.
+ */
 export function useRefetchOnBusinessChange(refetch: () => unknown): void {
   const version = useAppSelector((state) => selectBoard(state).data?.version);
   const previousVersionRef = useRef(version);
+  const isFocused = useIsFocused();
   const handleChange = useEffectEvent(refetch);
 
   useEffect(() => {
-    if (version !== undefined && version !== previousVersionRef.current) {
+    if (isFocused && version !== undefined && version !== previousVersionRef.current) {
       previousVersionRef.current = version;
       handleChange();
     }
-  }, [version]);
+  }, [isFocused, version]);
 }

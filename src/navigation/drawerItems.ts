@@ -1,10 +1,14 @@
 import type { ParseKeys } from 'i18next';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../components';
 import { BoardScreen } from '../screens/board/BoardScreen';
-import { ALL_ROLES, type AccessRule } from './access';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
+import { ALL_ROLES, OWNER_ONLY, type AccessRule } from './access';
 import type { DrawerParamList } from './routes';
 
 export interface DrawerItem extends AccessRule {
@@ -22,5 +26,20 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     labelKey: 'navigation.board',
     icon: ListOrdered,
     roles: ALL_ROLES,
+  },
+  {
+    name: 'Expenses',
+    component: ExpensesScreen,
+    labelKey: 'navigation.expenses',
+    icon: Receipt,
+    roles: OWNER_ONLY,
+    module: 'expenses',
+  },
+  {
+    name: 'Statistics',
+    component: StatisticsScreen,
+    labelKey: 'navigation.statistics',
+    icon: ChartColumn,
+    roles: OWNER_ONLY,
   },
 ];

@@ -1,11 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Expense } from '../api/expenses';
 import type { Ticket } from '../api/tickets';
 
 /** The areas of the drawer. Each has a row in `DRAWER_ITEMS`. */
 export type DrawerParamList = {
   Board: undefined;
+  Expenses: undefined;
+  Statistics: undefined;
 };
 
 /** The screens that open above the drawer. Each has a row in `STACK_SCREENS`. */
@@ -13,6 +16,8 @@ export type MemberStackParamList = {
   AddTicket: { queueId: string; queueName: string };
   EditTicket: { ticket: Ticket };
   Outbox: undefined;
+  AddExpense: { dueDate: string };
+  EditExpense: { expense: Expense; isWholeGroup: boolean };
 };
 
 export type RootStackParamList = MemberStackParamList & {

@@ -3,8 +3,10 @@ import type { ComponentType } from 'react';
 
 import { AddTicketScreen } from '../screens/board/AddTicketScreen';
 import { EditTicketScreen } from '../screens/board/EditTicketScreen';
+import { AddExpenseScreen } from '../screens/expenses/AddExpenseScreen';
+import { EditExpenseScreen } from '../screens/expenses/EditExpenseScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
-import { ALL_ROLES, type AccessRule } from './access';
+import { ALL_ROLES, OWNER_ONLY, type AccessRule } from './access';
 import type { MemberStackParamList, StackScreenProps } from './routes';
 
 type StackScreen = {
@@ -20,4 +22,6 @@ export const STACK_SCREENS: readonly StackScreen[] = [
   { name: 'AddTicket', component: AddTicketScreen, roles: ALL_ROLES },
   { name: 'EditTicket', component: EditTicketScreen, roles: ALL_ROLES },
   { name: 'Outbox', component: OutboxScreen, roles: ALL_ROLES },
+  { name: 'AddExpense', component: AddExpenseScreen, roles: OWNER_ONLY, module: 'expenses' },
+  { name: 'EditExpense', component: EditExpenseScreen, roles: OWNER_ONLY, module: 'expenses' },
 ];

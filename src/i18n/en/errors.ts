@@ -44,4 +44,5 @@ export const errors: Translation<typeof source> = {
   phone_missing_area_code: 'Include the area code, as in (11) 91234-5678.',
   joined_on_earlier_day: 'This ticket is from a day that has ended.',
   duplicate_id: 'This entry was already sent.',
+  amount_below_instalments: 'The amount is too small for so many instalments.',
 };

@@ -3,4 +3,6 @@ import type { Translation } from '../types';
 
 export const navigation: Translation<typeof source> = {
   board: 'Queue board',
+  expenses: 'Expenses',
+  statistics: 'Statistics',
 };

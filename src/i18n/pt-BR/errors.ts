@@ -41,4 +41,5 @@ export const errors = {
   phone_missing_area_code: 'Inclua o DDD, como em (11) 91234-5678.',
   joined_on_earlier_day: 'Esta senha é de um dia que já terminou.',
   duplicate_id: 'Este lançamento já foi enviado.',
+  amount_below_instalments: 'O valor é pequeno demais para tantas parcelas.',
 };

@@ -1,3 +1,5 @@
 export const navigation = {
   board: 'Atendimento',
+  expenses: 'Despesas',
+  statistics: 'Estatísticas',
 };

@@ -1,0 +1,82 @@
+import type { expenses as source } from '../pt-BR/expenses';
+import type { Translation } from '../types';
+
+export const expenses: Translation<typeof source> = {
+  add: 'New expense',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  currentMonth: 'Go to this month',
+  instalmentOf: 'Instalment {{instalmentNo}} of {{instalments}}',
+  pending: 'pending',
+  pendingTotals: 'The totals leave out what is waiting to be sent.',
+  scopes: { business: 'Business', personal: 'Personal' },
+  kinds: { fixed: 'Fixed', variable: 'Variable' },
+  summary: {
+    left: 'Left for the month',
+    in: 'In',
+    out: 'Out',
+    formula: 'In {{takings}} − business {{business}} − personal {{personal}}',
+    registerOff: 'Turn on the register to count takings',
+  },
+  empty: {
+    title: 'No expenses this month',
+    message: 'Enter rent, bills and purchases to see what is left.',
+  },
+  attendants: {
+    title: 'By attendant',
+    hint: "Each person's takings and advances",
+    takings: 'Takings',
+    advances: 'Advances',
+    unnamed: 'No attendant named',
+    note: "Advances and withdrawals leave the drawer, but don't count as the month's expenses.",
+  },
+  copy: {
+    label: 'Copy fixed expenses',
+    hint_one: '{{count}} from the previous month is not here yet',
+    hint_other: '{{count}} from the previous month are not here yet',
+    done: 'Fixed expenses copied',
+  },
+  target: {
+    question: 'What do you want to edit or delete?',
+    instalment: 'Only this instalment',
+    purchase: 'The whole purchase',
+    total: '{{amount}} in total',
+    unavailable: 'Available once it is sent',
+  },
+  editTitles: { expense: 'Edit expense', purchase: 'Edit purchase', instalment: 'Edit instalment' },
+  form: {
+    description: 'Description',
+    descriptionPlaceholder: 'Rent, supplies, electricity…',
+    totalAmount: 'Total amount',
+    scope: 'Whose expense',
+    kind: 'Type',
+    kindHint: 'You can copy fixed ones to the next month with one tap.',
+    instalments: 'Instalments',
+    singlePayment: 'Single payment',
+    instalmentCount: '{{count}} instalments',
+    instalmentsOf: '{{count}} × {{amount}}',
+    planHint: 'The first is {{firstAmount}}. The last is due on {{lastDate}}.',
+    dueDate: 'Due date',
+    firstDue: 'First due date',
+    added: 'Expense added to {{month}}',
+  },
+  deletion: {
+    labels: {
+      expense: 'Delete expense',
+      purchase: 'Delete the whole purchase',
+      instalment: 'Delete this instalment',
+    },
+    messages: {
+      expense: '"{{description}}", for {{amount}}, will no longer count in the month.',
+      purchase: 'Every instalment of "{{description}}" will be deleted, past ones included.',
+      instalment: 'This instalment of {{amount}} will be deleted. The others stay.',
+    },
+    done: 'Expense deleted',
+  },
+  entries: {
+    create: 'Expense: {{description}}, {{amount}}',
+    edit: 'Edit expense: {{description}}',
+    delete: 'Delete expense: {{description}}',
+    copyFixed: 'Copy fixed expenses to {{month}}',
+  },
+};

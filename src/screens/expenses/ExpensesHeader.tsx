@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatAmount, formatMoney } from '../../../common/money';
+import type { MonthSummary } from '../../api/expenses';
+import { Header, Pill, Text } from '../../components';
+import { MonthStepper } from '../../components/MonthStepper';
+import { spacing } from '../../theme';
+
+interface ExpensesHeaderProps {
+  month: string;
+  currentMonth: string;
+  summary: MonthSummary | undefined;
+  onMonthChange(month: string): void;
+}
+
+export function ExpensesHeader({
+  month,
+  currentMonth,
+  summary,
+  onMonthChange,
+}: ExpensesHeaderProps) {
+  const { t } = useTranslation();
+  const formatTerm = (cents: number | undefined) =>
+    cents === undefined ? '…' : formatAmount(cents);
+  return (
+    <Header
+      leading="menu"
+      title={t('navigation.expenses')}
+      trailing={
+        month !== currentMonth && (
+          <Pill
+            surface="header"
+            label={t('expenses.currentMonth')}
+            onPress={() => onMonthChange(currentMonth)}
+          />
+        )
+      }
+    >
+      <MonthStepper month={month} surface="header" onChange={onMonthChange} />
+      <View accessible style={styles.hero}>
+        <Text variant="label" color="onHeader">
+          {t('expenses.summary.left')}
+        </Text>
+        <Text variant="hero" color="onHeader" numberOfLines={1} adjustsFontSizeToFit>
+          {summary ? formatMoney(summary.leftCents) : 'R$ …'}
+        </Text>
+        <Text variant="hint" color="onHeader">
+          {t('expenses.summary.formula', {
+            takings: formatTerm(summary?.inCents),
+            business: formatTerm(summary?.businessOutCents),
+            personal: formatTerm(summary?.personalOutCents),
+          })}
+        </Text>
+      </View>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { paddingVertical: spacing.sm } });

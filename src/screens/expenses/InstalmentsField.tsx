@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useWatch, useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { formatIsoDate } from '../../../common/format';
+import { formatMoney, parseAmount } from '../../../common/money';
+import { ChoiceSheet, PickerField } from '../../components';
+import type { ExpenseFormInput, ExpenseFormValues } from './expenseFormSchema';
+import { getRegularInstalmentCents, MAX_INSTALMENT_COUNT, planInstalments } from './instalments';
+
+const INSTALMENT_COUNTS = Array.from({ length: MAX_INSTALMENT_COUNT }, (_, index) => index + 1);
+
+/** Picks the instalment count, and shows what each choice costs per month. */
+export function InstalmentsField({
+  control,
+}: {
+  control: Control<ExpenseFormInput, unknown, ExpenseFormValues>;
+}) {
+  const { t, i18n } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { field } = useController({ control, name: 'instalments' });
+  const [amountText, firstDue] = useWatch({ control, name: ['amountCents', 'firstDue'] });
+  const { cents: totalCents } = parseAmount(amountText);
+
+  function describeCount(count: number): string {
+    if (count === 1) {
+      return t('expenses.form.singlePayment');
+    }
+    if (!totalCents) {
+      return t('expenses.form.instalmentCount', { count });
+    }
+    const amount = formatMoney(getRegularInstalmentCents(totalCents, count));
+    return t('expenses.form.instalmentsOf', { count, amount });
+  }
+
+  function describePlan(): string | undefined {
+    const [first, ...others] = planInstalments(totalCents ?? 0, field.value, firstDue);
+    const last = others.at(-1);
+    if (!totalCents || !first || !last) {
+      return undefined;
+    }
+    return t('expenses.form.planHint', {
+      firstAmount: formatMoney(first.amountCents),
+      lastDate: formatIsoDate(last.dueDate, i18n.language, 'numeric'),
+    });
+  }
+
+  const label = t('expenses.form.instalments');
+  return (
+    <>
+      <PickerField
+        label={label}
+        hint={describePlan()}
+        valueLabel={describeCount(field.value)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ChoiceSheet
+          label={label}
+          options={INSTALMENT_COUNTS.map((value) => ({ value, label: describeCount(value) }))}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
