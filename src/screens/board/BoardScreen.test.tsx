@@ -223,3 +223,15 @@ test('pausing joins shows a notice on the board', async () => {
 
   expect(screen.getByText('Joins by link are paused. Tap to resume.')).toBeVisible();
 });
+
+test("the queue's wait estimate is shown as a range", async () => {
+  const { business } = await openBoard('Ana');
+  const snapshot = business.buildSnapshot();
+  snapshot.queues[0].estimate = { minMinutes: 35, maxMinutes: 50 };
+  business.buildSnapshot = () => snapshot;
+
+  business.publishChange();
+  await advanceTime();
+
+  expect(screen.getByText('joining now: 35–50 min')).toBeVisible();
+});
