@@ -5,4 +5,5 @@ export * from './api';
 export * from './environment';
 export * from './fixtures';
 export * from './management';
+export * from './navigation';
 export * from './queues';
