@@ -33,6 +33,7 @@ BROKER_DIRECTORY = STATE_DIRECTORY / "broker"
 BROKER_DIRECTORY.mkdir(parents=True, exist_ok=True)
 
 CELERY_BROKER_URL = "filesystem://localhost"
+CELERY_BROKER_TRANSPORT = "dev.broker:AtomicTransport"
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "data_folder_in": str(BROKER_DIRECTORY),
     "data_folder_out": str(BROKER_DIRECTORY),
