@@ -9,6 +9,7 @@ import { AdaptersContext, type Adapters } from './adapters';
 import { ScreenBannerContext } from './components';
 import { AnnouncementListener } from './components/system/AnnouncementListener';
 import { AppearanceProvider } from './components/system/AppearanceProvider';
+import { BillingReporter } from './components/system/BillingReporter';
 import { ConnectionBanner } from './components/system/ConnectionBanner';
 import { ErrorBoundary } from './components/system/ErrorBoundary';
 import { LiveUpdates } from './components/system/LiveUpdates';
@@ -38,6 +39,7 @@ export function App({ adapters, serverUrl }: AppProps) {
                 <ErrorBoundary>
                   <LiveUpdates />
                   <AnnouncementListener />
+                  <BillingReporter />
                   <ScreenBannerContext value={CONNECTION_BANNER}>
                     <RootNavigator />
                   </ScreenBannerContext>

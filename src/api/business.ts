@@ -13,6 +13,13 @@ export const businessApi = baseApi.injectEndpoints({
     updateBusiness: build.mutation<Business, Schemas['PatchedBusinessUpdateRequest']>({
       query: (body) => ({ method: 'PATCH', url: '/business', body }),
       invalidatesTags: invalidateOnSuccess('Business', 'Board'),
+      // Without this, a switch would show its old value between the response and the refetch.
+      async onQueryStarted(_changes, { dispatch, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => undefined);
+        if (response) {
+          dispatch(businessApi.util.updateQueryData('getBusiness', undefined, () => response.data));
+        }
+      },
     }),
   }),
 });

@@ -2,11 +2,13 @@ import type { ParseKeys } from 'i18next';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../components';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { ALL_ROLES, OWNER_ONLY, type AccessRule } from './access';
 import type { DrawerParamList } from './routes';
@@ -41,5 +43,12 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     labelKey: 'navigation.statistics',
     icon: ChartColumn,
     roles: OWNER_ONLY,
+  },
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    labelKey: 'settings.title',
+    icon: Settings,
+    roles: ALL_ROLES,
   },
 ];

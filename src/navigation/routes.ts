@@ -9,6 +9,7 @@ export type DrawerParamList = {
   Board: undefined;
   Expenses: undefined;
   Statistics: undefined;
+  Settings: undefined;
 };
 
 /** The screens that open above the drawer. Each has a row in `STACK_SCREENS`. */
@@ -18,6 +19,11 @@ export type MemberStackParamList = {
   Outbox: undefined;
   AddExpense: { dueDate: string };
   EditExpense: { expense: Expense; isWholeGroup: boolean };
+  BusinessProfile: undefined;
+  OpeningHours: undefined;
+  Team: undefined;
+  Subscription: undefined;
+  ChangePassword: undefined;
 };
 
 export type RootStackParamList = MemberStackParamList & {

@@ -6,6 +6,11 @@ import { EditTicketScreen } from '../screens/board/EditTicketScreen';
 import { AddExpenseScreen } from '../screens/expenses/AddExpenseScreen';
 import { EditExpenseScreen } from '../screens/expenses/EditExpenseScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { BusinessProfileScreen } from '../screens/settings/BusinessProfileScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { OpeningHoursScreen } from '../screens/settings/hours/OpeningHoursScreen';
+import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { ALL_ROLES, OWNER_ONLY, type AccessRule } from './access';
 import type { MemberStackParamList, StackScreenProps } from './routes';
 
@@ -24,4 +29,9 @@ export const STACK_SCREENS: readonly StackScreen[] = [
   { name: 'Outbox', component: OutboxScreen, roles: ALL_ROLES },
   { name: 'AddExpense', component: AddExpenseScreen, roles: OWNER_ONLY, module: 'expenses' },
   { name: 'EditExpense', component: EditExpenseScreen, roles: OWNER_ONLY, module: 'expenses' },
+  { name: 'BusinessProfile', component: BusinessProfileScreen, roles: OWNER_ONLY },
+  { name: 'OpeningHours', component: OpeningHoursScreen, roles: OWNER_ONLY },
+  { name: 'Team', component: TeamScreen, roles: OWNER_ONLY },
+  { name: 'Subscription', component: SubscriptionScreen, roles: OWNER_ONLY },
+  { name: 'ChangePassword', component: ChangePasswordScreen, roles: ALL_ROLES },
 ];

@@ -45,4 +45,10 @@ export const errors: Translation<typeof source> = {
   joined_on_earlier_day: 'This ticket is from a day that has ended.',
   duplicate_id: 'This entry was already sent.',
   amount_below_instalments: 'The amount is too small for so many instalments.',
+  wrong_password: 'Wrong password.',
+  name_taken: 'This name is already in the list.',
+  last_service_point: 'Keep at least one service point.',
+  queue_has_open_tickets: 'People are still in this queue. Serve or close their tickets first.',
+  queue_has_bookings: 'This queue has bookings. Move or cancel them first.',
+  queue_list_changed: 'The queues changed on another device. Try again.',
 };

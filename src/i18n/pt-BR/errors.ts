@@ -42,4 +42,10 @@ export const errors = {
   joined_on_earlier_day: 'Esta senha é de um dia que já terminou.',
   duplicate_id: 'Este lançamento já foi enviado.',
   amount_below_instalments: 'O valor é pequeno demais para tantas parcelas.',
+  wrong_password: 'Senha incorreta.',
+  name_taken: 'Este nome já está na lista.',
+  last_service_point: 'Mantenha pelo menos um ponto de atendimento.',
+  queue_has_open_tickets: 'Ainda há gente nesta fila. Atenda ou encerre as senhas antes.',
+  queue_has_bookings: 'Esta fila tem horários marcados. Mude ou cancele os horários antes.',
+  queue_list_changed: 'As filas mudaram em outro aparelho. Tente de novo.',
 };

@@ -1,0 +1,37 @@
+export const hours = {
+  title: 'Horário de funcionamento',
+  empty: {
+    title: 'Aberto a qualquer hora',
+    message: 'Defina os horários para a fila abrir e fechar sozinha e para receber agendamentos.',
+    action: 'Definir horários',
+  },
+  days: 'Dias',
+  open: 'Abre',
+  close: 'Fecha',
+  lunch: 'Pausa para almoço',
+  lunchStart: 'Começa',
+  lunchEnd: 'Termina',
+  overnight: 'Fecha às {{close}} do dia seguinte.',
+  newShift: 'Novo horário',
+  addShift: 'Adicionar dia com outro horário',
+  removeShift: 'Remover este horário',
+  closedOn: 'Fechado: {{weekdays}}',
+  weekdays: {
+    short: ['Dom', 'Seg', 'Ter', 'Qua', 'Qui', 'Sex', 'Sáb'],
+    long: [
+      'Domingo',
+      'Segunda-feira',
+      'Terça-feira',
+      'Quarta-feira',
+      'Quinta-feira',
+      'Sexta-feira',
+      'Sábado',
+    ],
+  },
+  errors: {
+    noWeekday: 'Escolha um dia ou remova este horário.',
+    lunchStart: 'Comece depois das {{open}} e antes das {{close}}.',
+    lunchEnd: 'Termine depois das {{lunchStart}} e antes das {{close}}.',
+    overlap: 'Feche até as {{open}}, quando o dia seguinte abre.',
+  },
+};
