@@ -74,7 +74,7 @@ export const editTicketWrite: OutboxWrite<
 export type TicketTransition = 'arrived' | 'finish' | 'noshow' | 'gaveup' | 'skip' | 'undo';
 
 export const transitionTicketWrite: OutboxWrite<
-  TicketReference & { transition: TicketTransition },
+  TicketReference & Schemas['TicketFinishRequest'] & { transition: TicketTransition },
   Ticket
 > = {
   kind: 'ticket.transition',

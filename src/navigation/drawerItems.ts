@@ -3,11 +3,13 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../components';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { RegisterScreen } from '../screens/register/RegisterScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { ALL_ROLES, OWNER_ONLY, type AccessRule } from './access';
@@ -28,6 +30,14 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     labelKey: 'navigation.board',
     icon: ListOrdered,
     roles: ALL_ROLES,
+  },
+  {
+    name: 'Register',
+    component: RegisterScreen,
+    labelKey: 'register.title',
+    icon: Wallet,
+    roles: OWNER_ONLY,
+    module: 'register',
   },
   {
     name: 'Expenses',

@@ -7,6 +7,7 @@ import type { Ticket } from '../api/tickets';
 /** The areas of the drawer. Each has a row in `DRAWER_ITEMS`. */
 export type DrawerParamList = {
   Board: undefined;
+  Register: undefined;
   Expenses: undefined;
   Statistics: undefined;
   Settings: undefined;
@@ -17,6 +18,9 @@ export type MemberStackParamList = {
   AddTicket: { queueId: string; queueName: string };
   EditTicket: { ticket: Ticket };
   Outbox: undefined;
+  RegisterHistory: undefined;
+  PastRegister: { registerId: string };
+  PixAccount: undefined;
   AddExpense: { dueDate: string };
   EditExpense: { expense: Expense; isWholeGroup: boolean };
   BusinessProfile: undefined;

@@ -6,6 +6,9 @@ import { EditTicketScreen } from '../screens/board/EditTicketScreen';
 import { AddExpenseScreen } from '../screens/expenses/AddExpenseScreen';
 import { EditExpenseScreen } from '../screens/expenses/EditExpenseScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { PastRegisterScreen } from '../screens/register/PastRegisterScreen';
+import { PixAccountScreen } from '../screens/register/pix/PixAccountScreen';
+import { RegisterHistoryScreen } from '../screens/register/RegisterHistoryScreen';
 import { BusinessProfileScreen } from '../screens/settings/BusinessProfileScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { OpeningHoursScreen } from '../screens/settings/hours/OpeningHoursScreen';
@@ -27,6 +30,14 @@ export const STACK_SCREENS: readonly StackScreen[] = [
   { name: 'AddTicket', component: AddTicketScreen, roles: ALL_ROLES },
   { name: 'EditTicket', component: EditTicketScreen, roles: ALL_ROLES },
   { name: 'Outbox', component: OutboxScreen, roles: ALL_ROLES },
+  {
+    name: 'RegisterHistory',
+    component: RegisterHistoryScreen,
+    roles: OWNER_ONLY,
+    module: 'register',
+  },
+  { name: 'PastRegister', component: PastRegisterScreen, roles: OWNER_ONLY, module: 'register' },
+  { name: 'PixAccount', component: PixAccountScreen, roles: OWNER_ONLY, module: 'register' },
   { name: 'AddExpense', component: AddExpenseScreen, roles: OWNER_ONLY, module: 'expenses' },
   { name: 'EditExpense', component: EditExpenseScreen, roles: OWNER_ONLY, module: 'expenses' },
   { name: 'BusinessProfile', component: BusinessProfileScreen, roles: OWNER_ONLY },

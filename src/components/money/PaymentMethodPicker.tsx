@@ -8,25 +8,48 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PAYMENT_METHOD_TILES, PAYMENT_METHODS, type PaymentMethod } from './paymentMethods';
 
-/** One tile per payment method. Wrap it in a `Field` for a visible label and an error. */
+/** A single choice of payment method. Wrap it in a `Field` for a visible label and an error. */
 export function PaymentMethodPicker({
   label,
   value,
   onChange,
 }: Omit<ChoiceGroupProps<PaymentMethod>, 'options'>) {
+  return (
+    <PaymentMethodTiles
+      label={label}
+      role="radio"
+      selectedMethods={value ? [value] : []}
+      onPress={onChange}
+    />
+  );
+}
+
+interface PaymentMethodTilesProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  selectedMethods: readonly PaymentMethod[];
+  onPress(method: PaymentMethod): void;
+}
+
+export function PaymentMethodTiles({
+  label,
+  role,
+  selectedMethods,
+  onPress,
+}: PaymentMethodTilesProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
       {PAYMENT_METHODS.map((method) => {
-        const isSelected = method === value;
+        const isSelected = selectedMethods.includes(method);
         const color = isSelected ? 'brand' : 'text';
         return (
           <Touchable
             key={method}
-            role="radio"
+            role={role}
             aria-checked={isSelected}
-            onPress={() => onChange(method)}
+            onPress={() => onPress(method)}
             style={[styles.tile, isSelected && styles.selected]}
           >
             <Icon icon={PAYMENT_METHOD_TILES[method].icon} color={color} size={20} />

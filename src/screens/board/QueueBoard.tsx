@@ -8,6 +8,7 @@ import { Notice, Screen, Touchable } from '../../components';
 import { selectPreferences } from '../../features/preferences';
 import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
+import { FinishSheet } from '../register/finish/FinishSheet';
 import { ActiveTickets } from './ActiveTickets';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
@@ -28,7 +29,11 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
   const { t } = useTranslation();
   const { servicePointId } = useAppSelector(selectPreferences);
   const servicePoint = findChosenItem(board.servicePoints, servicePointId);
-  const actions = useTicketActions(servicePoint?.id);
+  const [finishTicketId, setFinishTicketId] = useState<string | null>(null);
+  const actions = useTicketActions(
+    servicePoint?.id,
+    board.business.modules.register ? setFinishTicketId : undefined,
+  );
   const [menuTicketId, setMenuTicketId] = useState<string | null>(null);
   const [isQueueSheetOpen, setIsQueueSheetOpen] = useState(false);
 
@@ -36,6 +41,10 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
   if (menuTicketId !== null && !menuTicket) {
     // The ticket left the board. An undo on another device must not reopen its menu.
     setMenuTicketId(null);
+  }
+  const finishTicket = findTicket(board, finishTicketId);
+  if (finishTicketId !== null && finishTicket?.state !== 'inService') {
+    setFinishTicketId(null);
   }
   const openQueueSheet = () => setIsQueueSheetOpen(true);
 
@@ -83,6 +92,9 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
           actions={actions}
           onClose={() => setMenuTicketId(null)}
         />
+      )}
+      {finishTicket && (
+        <FinishSheet ticket={finishTicket} onClose={() => setFinishTicketId(null)} />
       )}
       {isQueueSheetOpen && (
         <QueueSheet

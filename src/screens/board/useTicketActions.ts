@@ -41,8 +41,14 @@ async function reportFailure(request: Promise<unknown>): Promise<void> {
   }
 }
 
-/** The actions never reject: they show a failure in a toast. Calls need `servicePointId`. */
-export function useTicketActions(servicePointId: string | undefined): TicketActions {
+/**
+ * The actions never reject: they show a failure in a toast. Calls need `servicePointId`.
+ * With `requestPayment`, Finish calls it and leaves the ticket in service.
+ */
+export function useTicketActions(
+  servicePointId: string | undefined,
+  requestPayment?: (ticketId: string) => void,
+): TicketActions {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const getServerTime = useServerClock();
@@ -66,6 +72,8 @@ export function useTicketActions(servicePointId: string | undefined): TicketActi
     setLastDismissal((dismissal) => (dismissal?.ticket.id === ticket.id ? null : dismissal));
     if (action === 'recall') {
       await recallTicket(getTicketReference(ticket)).unwrap();
+    } else if (action === 'finish' && requestPayment) {
+      requestPayment(ticket.id);
     } else if (action !== 'call') {
       await applyTransition(action, ticket);
     } else if (servicePointId) {

@@ -1,0 +1,28 @@
+export const finish = {
+  title: 'Finalizar atendimento',
+  subtitle: '{{name}} · {{minuteCount}} min · {{servicePointName}}',
+  services: 'Serviços',
+  noServices:
+    'Ainda não há serviços com preço. Quem é dono do negócio cadastra em Filas e serviços.',
+  payment: 'Pagamento',
+  split: 'Dividir',
+  undoSplit: 'Não dividir',
+  splitHint: 'Marque duas ou mais formas de pagamento.',
+  part: 'Parte em {{method}}',
+  remainder: 'Restante em {{method}}: {{amount}}',
+  total: 'Total',
+  editTotal: 'Total {{amount}}. Alterar',
+  showPixCode: 'QR do PIX',
+  pixTitle: 'Pagar com PIX',
+  submit: 'Finalizar',
+  submitPaid: 'Recebi, finalizar',
+  submitWithoutCharge: 'Finalizar sem cobrar',
+  openFirst: 'Abra o caixa de hoje',
+  openAndGoOn: 'Abrir caixa e continuar',
+  done: 'Finalizado: {{summary}}',
+  errors: {
+    noService: 'Escolha pelo menos um serviço.',
+    noMethod: 'Escolha a forma de pagamento.',
+    partTooLarge: 'Esta parte não deixa nada para a última forma.',
+  },
+};

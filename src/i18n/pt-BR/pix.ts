@@ -1,0 +1,37 @@
+export const pix = {
+  title: 'Chave PIX',
+  rowHint: 'Para o QR code com o valor, ao finalizar',
+  codeLabel: 'QR code do PIX de {{amount}}',
+  copy: 'Copiar código',
+  copied: 'Copiado',
+  editKey: 'Trocar chave',
+  checkPayment: 'Confira no app do banco se o PIX caiu.',
+  keyTypes: {
+    phone: 'Celular',
+    cpf: 'CPF',
+    cnpj: 'CNPJ',
+    email: 'E-mail',
+    random: 'Aleatória',
+  },
+  missing: {
+    title: 'Falta a chave PIX',
+    ownerMessage: 'Cadastre sua chave uma vez e o QR code já sai com o valor.',
+    attendantMessage: 'Peça a quem é dono do negócio para cadastrar a chave no Caixa.',
+    action: 'Cadastrar chave',
+  },
+  form: {
+    introduction:
+      'O cliente lê o QR code com o valor e o dinheiro vai direto para a sua conta. Use uma chave já cadastrada no seu banco.',
+    keyType: 'Tipo de chave',
+    key: 'Chave',
+    merchantName: 'Nome de quem recebe',
+    merchantNameHint: 'Como está na conta do banco.',
+    merchantCity: 'Cidade',
+    lettersNeeded: 'Use letras de A a Z.',
+    saved: 'Chave PIX salva',
+    removed: 'Chave PIX removida',
+    remove: 'Remover chave',
+    removeTitle: 'Remover a chave PIX?',
+    removeMessage: 'Você continua lançando pagamentos em PIX, mas sem o QR code.',
+  },
+};

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { formatAmount } from '../../../../common/money';
+import type { Service } from '../../../api/services';
+import {
+  paymentFormSchema,
+  sumPrices,
+  type PaymentFormInput,
+  type PaymentFormOutput,
+  type PricedService,
+} from './payment';
+
+export type PaymentForm = UseFormReturn<PaymentFormInput, unknown, PaymentFormOutput>;
+
+const EMPTY_VALUES: PaymentFormInput = {
+  services: [],
+  methods: [],
+  total: formatAmount(0),
+  parts: { cash: '', pix: '', debit: '', credit: '' },
+};
+
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** Selects `services`, and resets the total to their prices. */
+export function selectServices(form: PaymentForm, services: PricedService[]): void {
+  const options = { shouldValidate: form.formState.isSubmitted };
+  form.setValue('services', services, options);
+  form.setValue('total', formatAmount(sumPrices(services)), options);
+}
+
+/** Once `services` have loaded, selects the booked one, or the only one. */
+export function usePaymentForm(
+  services: Service[] | undefined,
+  bookedServiceId: string | null | undefined,
+): PaymentForm {
+  const form = useForm({ resolver: zodResolver(paymentFormSchema), defaultValues: EMPTY_VALUES });
+  const hasPreselectedRef = useRef(false);
+
+  useEffect(() => {
+    if (services && !hasPreselectedRef.current) {
+      hasPreselectedRef.current = true;
+      const bookedServices = services.filter(({ id }) => id === bookedServiceId);
+      selectServices(form, services.length === 1 ? services : bookedServices);
+    }
+  }, [form, services, bookedServiceId]);
+
+  return form;
+}
