@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { radius, spacing, TONE_ROLES, useTheme, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
@@ -20,6 +21,7 @@ const MAX_FIGURE_LENGTH = 9;
 /** One figure with its label. Put two in a `StatCardRow`. */
 export function StatCard({ icon, tone = 'brand', label, value, hint }: StatCardProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const { foreground, background } = TONE_ROLES[tone];
   return (
     <Card
@@ -31,9 +33,9 @@ export function StatCard({ icon, tone = 'brand', label, value, hint }: StatCardP
     >
       <View style={styles.heading}>
         <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-          <Icon icon={icon} color={foreground} size={16} />
+          <Icon icon={icon} color={foreground} size={isNarrow ? 12 : 16} />
         </View>
-        <Text variant="label" color="textSecondary" style={styles.label}>
+        <Text variant={isNarrow ? 'hint' : 'label'} color="textSecondary" style={styles.label}>
           {label}
         </Text>
       </View>

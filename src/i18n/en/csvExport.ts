@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const csvExport: Translation<typeof source> = {
   title: 'Export the month',
-  hint: 'CSV spreadsheets for Excel or your accountant',
+  hint: 'CSV spreadsheets that open in Excel',
   takings: { label: 'Takings', hint: 'Every service charged', fileName: 'takings' },
   cashMoves: {
     label: 'Withdrawals and advances',

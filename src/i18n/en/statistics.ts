@@ -9,7 +9,7 @@ export const statistics: Translation<typeof source> = {
   noShows: 'No-shows',
   gaveUps: 'Gave up',
   change: '{{difference}} vs. previous {{weekday}}',
-  unchanged: 'Same as previous {{weekday}}',
+  unchanged: 'Same as a week before',
   share: '{{percent}}% of tickets',
   empty: {
     title: 'No tickets on this day',

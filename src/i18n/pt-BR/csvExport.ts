@@ -1,6 +1,6 @@
 export const csvExport = {
   title: 'Exportar o mês',
-  hint: 'Planilhas CSV para o Excel ou para o contador',
+  hint: 'Planilhas CSV que abrem no Excel',
   takings: { label: 'Entradas', hint: 'Cada serviço cobrado', fileName: 'entradas' },
   cashMoves: {
     label: 'Sangrias e vales',

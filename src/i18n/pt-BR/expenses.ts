@@ -12,7 +12,7 @@ export const expenses = {
     left: 'Saldo do mês',
     in: 'Entrou',
     out: 'Saiu',
-    formula: 'Entrou {{takings}} − negócio {{business}} − pessoal {{personal}}',
+    formula: 'Entrou {{takings}} −\u00a0negócio\u00a0{{business}} −\u00a0pessoal\u00a0{{personal}}',
     registerOff: 'Ligue o caixa para contar as entradas',
   },
   empty: {

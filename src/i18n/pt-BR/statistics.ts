@@ -6,7 +6,7 @@ export const statistics = {
   noShows: 'Não vieram',
   gaveUps: 'Desistiram',
   change: '{{difference}} vs. {{weekday}} anterior',
-  unchanged: 'Igual a {{weekday}} anterior',
+  unchanged: 'Igual à semana anterior',
   share: '{{percent}}% das senhas',
   empty: {
     title: 'Nenhuma senha neste dia',

@@ -14,6 +14,7 @@ import {
   type GroupPosition,
 } from '../../components';
 import { PAYMENT_METHOD_TILES } from '../../components/money';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import type { ListedExpense } from './pendingChanges';
 
@@ -28,6 +29,7 @@ export const ExpenseRow = memo(function ExpenseRowContent({
   ...position
 }: ExpenseRowProps) {
   const { t, i18n } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { description, amountCents, dueDate, method, kind, instalmentNo, instalments } = expense;
   const details = [
     formatIsoDate(dueDate, i18n.language, 'dayMonth'),
@@ -38,7 +40,7 @@ export const ExpenseRow = memo(function ExpenseRowContent({
   return (
     <GroupedListItem {...position}>
       <Touchable onPress={() => onPress(expense)} style={styles.row}>
-        <IconTile {...PAYMENT_METHOD_TILES[method]} />
+        {!isNarrow && <IconTile {...PAYMENT_METHOD_TILES[method]} />}
         <RowLabel label={description} hint={details.filter(Boolean).join(' · ')} />
         <View style={styles.trailing}>
           <Text variant="row">{formatMoney(amountCents)}</Text>

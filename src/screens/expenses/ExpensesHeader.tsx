@@ -5,6 +5,7 @@ import { formatAmount, formatMoney } from '../../../common/money';
 import type { MonthSummary } from '../../api/expenses';
 import { Header, Pill, Text } from '../../components';
 import { MonthStepper } from '../../components/MonthStepper';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 
 interface ExpensesHeaderProps {
@@ -21,6 +22,7 @@ export function ExpensesHeader({
   onMonthChange,
 }: ExpensesHeaderProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const formatTerm = (cents: number | undefined) =>
     cents === undefined ? '…' : formatAmount(cents);
   return (
@@ -42,7 +44,12 @@ export function ExpensesHeader({
         <Text variant="label" color="onHeader">
           {t('expenses.summary.left')}
         </Text>
-        <Text variant="hero" color="onHeader" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isNarrow ? 'display' : 'hero'}
+          color="onHeader"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {summary ? formatMoney(summary.leftCents) : 'R$ …'}
         </Text>
         <Text variant="hint" color="onHeader">

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../common/api/types';
-import { addMonths, getMonth } from '../../../common/months';
+import { getMonth } from '../../../common/months';
 import type { Expense, ExpenseChange } from '../../api/expenses';
 import { planInstalments } from './instalments';
 
@@ -73,17 +73,11 @@ function editGroup(
   changes: Schemas['PatchedExpenseGroupRequest'],
 ): ListedExpense[] {
   const member = expenses.find((expense) => expense.groupId === groupId);
-  if (member && (changes.amountCents || changes.instalments)) {
+  if (member && (changes.amountCents || changes.instalments || changes.firstDue)) {
     const purchase = { ...member, id: groupId, amountCents: member.totalCents, ...changes };
     return [...omitGroup(expenses, groupId), ...planGroup(purchase)];
   }
-  return expenses.map((expense) => {
-    if (expense.groupId !== groupId) {
-      return expense;
-    }
-    const dueDate = changes.firstDue
-      ? addMonths(changes.firstDue, expense.instalmentNo - 1)
-      : expense.dueDate;
-    return { ...expense, ...changes, dueDate, isPending: true };
-  });
+  return expenses.map((expense) =>
+    expense.groupId === groupId ? { ...expense, ...changes, isPending: true } : expense,
+  );
 }

@@ -31,7 +31,7 @@ export function DayOverview({ statistics }: { statistics: DayStatistics }) {
   function describeChange(difference: number, unit = ''): string {
     const weekday = formatIsoDate(date, i18n.language, 'weekday');
     return difference === 0
-      ? t('statistics.unchanged', { weekday })
+      ? t('statistics.unchanged')
       : t('statistics.change', { weekday, difference: formatDifference(difference) + unit });
   }
 

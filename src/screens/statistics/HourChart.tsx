@@ -4,6 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import type { DayStatistics } from '../../api/statistics';
 import { Badge, Card, Text } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing, useTheme } from '../../theme';
 import { findPeakHour } from './figures';
 
@@ -15,6 +16,7 @@ const BAR_RADIUS = 6;
 export function HourChart({ hours }: { hours: DayStatistics['joinCountByHour'] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const peak = findPeakHour(hours);
   if (!peak) {
     return null;
@@ -58,7 +60,7 @@ export function HourChart({ hours }: { hours: DayStatistics['joinCountByHour'] }
                 maxFontSizeMultiplier={1}
                 style={styles.hour}
               >
-                {`${hour}h`}
+                {isNarrow ? hour : `${hour}h`}
               </Text>
             </View>
           );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { capitalize, formatIsoDate } from '../../../common/format';
 import { useAdapters } from '../../adapters';
 import { Header, Pill } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 interface StatisticsHeaderProps {
   date: string;
@@ -17,14 +18,18 @@ export function StatisticsHeader({ date, today, onDateChange }: StatisticsHeader
   const { t, i18n } = useTranslation();
   const { DateTimePicker } = useAdapters();
   const [isPicking, setIsPicking] = useState(false);
+  const dateStyle = useIsNarrowScreen() ? 'dayMonth' : 'short';
+  const year = date.slice(0, 4);
   const label =
-    date === today ? t('statistics.today') : formatIsoDate(date, i18n.language, 'dayMonth');
+    date === today
+      ? t('statistics.today')
+      : capitalize(formatIsoDate(date, i18n.language, dateStyle));
   return (
     <>
       <Header
         leading="menu"
         title={t('navigation.statistics')}
-        subtitle={capitalize(formatIsoDate(date, i18n.language, 'shortWithYear'))}
+        subtitle={today.startsWith(year) ? undefined : year}
         trailing={
           <Pill
             surface="header"

@@ -1,7 +1,8 @@
 from chamae.businesses.services.membership import remove_member
 from tests.support.clients import create_client
+from tests.support.clock import sao_paulo_time
 from tests.support.expenses import create_expense
-from tests.support.factories import MemberFactory, set_daily_hours
+from tests.support.factories import MemberFactory, create_ticket_in_service, set_daily_hours
 
 
 def get_summary(client, month="2027-01"):
@@ -40,8 +41,16 @@ def test_cash_moves_are_outside_the_months_out(owner_client, add_cash_move):
     assert get_summary(owner_client)["outCents"] == 0
 
 
-def test_sale_at_2230_on_the_last_day_in_sao_paulo_counts_in_that_month(owner_client, add_sale):
-    add_sale("2027-01-31 22:30")
+def test_sale_at_2230_on_the_last_day_in_sao_paulo_counts_in_that_month(
+    owner_client, business, owner, queue, service_point, service, clock
+):
+    business.save_changes(register_enabled=True)
+    clock.move_to(sao_paulo_time("2027-01-31 22:30"))
+    ticket = create_ticket_in_service(queue, owner, service_point)
+    owner_client.post("/register", {"openingFloatCents": 0})
+    record = {"serviceId": service.id, "priceCents": 4000, "method": "pix"}
+
+    owner_client.post(f"/tickets/{ticket.id}/finish", {"serviceRecords": [record]})
 
     assert get_summary(owner_client, "2027-01")["inCents"] == 4000
     assert get_summary(owner_client, "2027-02")["inCents"] == 0
@@ -52,6 +61,14 @@ def test_sale_after_midnight_counts_in_the_month_of_its_shift(owner_client, busi
     add_sale("2027-02-01 01:00")
 
     assert get_summary(owner_client, "2027-01")["inCents"] == 4000
+
+
+def test_editing_a_record_changes_the_months_in(owner_client, add_sale):
+    record = add_sale(price_cents=4000)
+
+    owner_client.patch(f"/service-records/{record.id}", {"priceCents": 4500})
+
+    assert get_summary(owner_client)["inCents"] == 4500
 
 
 def test_takings_and_advances_are_totalled_per_attendant(

@@ -11,9 +11,17 @@ from chamae.businesses.schedule import ONE_DAY, get_day_key
 from dev.demo.history.days import DayGenerator
 from dev.demo.history.expenses import add_expenses
 
+DEFAULT_DAY_COUNT = 62
+DEFAULT_TICKETS_PER_DAY = 28
+
 
 @transaction.atomic
-def add_history(business: Business, *, day_count: int = 62, tickets_per_day: int = 28) -> None:
+def add_history(
+    business: Business,
+    *,
+    day_count: int = DEFAULT_DAY_COUNT,
+    tickets_per_day: int = DEFAULT_TICKETS_PER_DAY,
+) -> None:
     """Add tickets, closed registers and expenses for the `day_count` days before today.
 
     `tickets_per_day` is the weekly average. The business needs an owner, a queue, a service point
