@@ -6,6 +6,8 @@ PAGE_NAMES_BY_ROUTE = {
     "q/<str:slug>": "join",
     "t/<str:notify_token>": "ticket",
     "n/<str:notify_token>": "notices",
+    "tv": "tv",
+    "station": "station",
     "privacy": "privacy",
 }
 

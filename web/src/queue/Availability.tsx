@@ -6,6 +6,8 @@ import { formatDayAndTime } from '../i18n/formatDayAndTime';
 import { queueMessages } from './messages';
 import type { PublicQueue } from './useQueueStream';
 
+type QueueAvailability = Pick<PublicQueue, 'availability' | 'business'>;
+
 const REFUSAL_ICONS = {
   day_blocked: CalendarOff,
   outside_opening_hours: Moon,
@@ -14,7 +16,7 @@ const REFUSAL_ICONS = {
 };
 
 /** Says why the queue takes no ticket, and when it opens. Renders nothing for an open queue. */
-export function ClosedQueueCard({ queue, now }: { queue: PublicQueue; now: Instant }) {
+export function ClosedQueueCard({ queue, now }: { queue: QueueAvailability; now: Instant }) {
   const { status, nextOpeningAt } = queue.availability;
   if (status === 'open') {
     return null;
@@ -31,7 +33,7 @@ export function ClosedQueueCard({ queue, now }: { queue: PublicQueue; now: Insta
 }
 
 /** Says when service resumes. Renders nothing outside the lunch break. */
-export function LunchBanner({ queue }: { queue: PublicQueue }) {
+export function LunchBanner({ queue }: { queue: QueueAvailability }) {
   const { resumesAt } = queue.availability;
   return resumesAt ? (
     <Banner tone="warning" icon={Utensils}>

@@ -3,6 +3,7 @@ import { defineMessages } from '../i18n/language';
 /** Text about joining a queue, for every page that issues or lists tickets. */
 export const queueMessages = defineMessages({
   'pt-BR': {
+    waitingCount: (count: number) => (count === 0 ? 'Ninguém esperando' : `${count} esperando`),
     name: 'Seu nome',
     phone: 'Celular',
     priority: 'Atendimento prioritário',
@@ -43,6 +44,7 @@ export const queueMessages = defineMessages({
     savedTicket: 'Senha neste celular',
   },
   en: {
+    waitingCount: (count) => (count === 0 ? 'Nobody waiting' : `${count} waiting`),
     name: 'Your name',
     phone: 'Phone',
     priority: 'Priority service',

@@ -207,7 +207,7 @@ def test_display_cannot_stream_a_queue_of_another_business(business):
 
 
 def test_no_name_reaches_the_tv_stream_in_codes_only_mode(
-    live_server, business, queue, call_customer
+    uvicorn_server, business, queue, call_customer
 ):
     update_business(business=business, display_codes_only=True)
     call_customer(name="Rafael")
@@ -215,7 +215,7 @@ def test_no_name_reaches_the_tv_stream_in_codes_only_mode(
     create_ticket(queue, name="Thiago")
     _, client = pair_display(business)
 
-    with live_server.open_stream("/business/events", client.headers) as snapshots:
+    with uvicorn_server.open_stream("/business/events", client.headers) as snapshots:
         snapshot = next(snapshots)
 
     assert list_codes(snapshot["recentEvents"]) == ["A001", "A002"]
@@ -223,9 +223,9 @@ def test_no_name_reaches_the_tv_stream_in_codes_only_mode(
     assert [name for name in ("Rafael", "Bruno", "Thiago") if name in str(snapshot)] == []
 
 
-def test_revoking_a_display_ends_its_stream(live_server, business, queue, owner_client):
+def test_revoking_a_display_ends_its_stream(uvicorn_server, business, queue, owner_client):
     display, client = pair_display(business)
-    with live_server.open_stream("/business/events", client.headers) as snapshots:
+    with uvicorn_server.open_stream("/business/events", client.headers) as snapshots:
         next(snapshots)
 
         owner_client.delete(f"/displays/{display.id}")
@@ -234,9 +234,9 @@ def test_revoking_a_display_ends_its_stream(live_server, business, queue, owner_
         assert [item for item in snapshots if item["queues"][0]["waitingCount"]] == []
 
 
-def test_subscription_end_ends_a_display_stream(live_server, business, queue):
+def test_subscription_end_ends_a_display_stream(uvicorn_server, business, queue):
     _, client = pair_display(business)
-    with live_server.open_stream("/business/events", client.headers) as snapshots:
+    with uvicorn_server.open_stream("/business/events", client.headers) as snapshots:
         next(snapshots)
 
         update_business(business=business, trial_ends_at=timezone.now())

@@ -1,6 +1,4 @@
-import { Clock, Users } from 'lucide-preact';
 import { useState } from 'preact/hooks';
-import { formatWaitRange } from '../../../../common/format';
 import { callApi } from '../../api/client';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -17,7 +15,7 @@ import { queueMessages } from '../../queue/messages';
 import { PriorityFields, type PriorityValue } from '../../queue/PriorityFields';
 import { saveTicket } from '../../queue/savedTickets';
 import type { PublicQueue } from '../../queue/useQueueStream';
-import styles from './JoinForm.module.css';
+import { WaitChips } from '../../queue/WaitChips';
 import { messages } from './messages';
 
 interface JoinValues extends PriorityValue {
@@ -64,14 +62,7 @@ export function JoinForm({ queue }: { queue: PublicQueue }) {
       <Card isHero>
         <div>
           <CardTitle>{messages.title}</CardTitle>
-          <span class={styles.chip}>
-            <Users size={14} /> {messages.waitingCount(queue.waitingCount)}
-          </span>
-          {queue.estimate && (
-            <span class={styles.chip}>
-              <Clock size={14} /> {formatWaitRange(queue.estimate)} min
-            </span>
-          )}
+          <WaitChips queue={queue} />
         </div>
         <LunchBanner queue={queue} />
         <TextField

@@ -1,0 +1,64 @@
+import {
+  describeRecentCall,
+  getQueueLabel,
+  isPriorityCode,
+  type TvQueue,
+  type TvSnapshot,
+} from '../../../../common/display';
+import { formatTime } from '../../../../common/format';
+import styles from './Cards.module.css';
+import { messages } from './messages';
+
+export function NextTickets({ snapshot, queue }: { snapshot: TvSnapshot; queue?: TvQueue }) {
+  const tickets = queue?.nextTickets ?? [];
+  const remainingCount = (queue?.waitingCount ?? 0) - tickets.length;
+  const title = [messages.next, queue && getQueueLabel(snapshot, queue.name)];
+  return (
+    <section class={`${styles.card} ${styles.next}`}>
+      <h2 class={styles.title}>{title.filter(Boolean).join(' · ')}</h2>
+      <ol class={styles.list} aria-label={messages.next}>
+        {tickets.map(({ id, code, name }) => (
+          <li key={id} class={styles.row}>
+            <b class={isPriorityCode(code) ? styles.priority : undefined}>{code}</b> {name}
+          </li>
+        ))}
+      </ol>
+      {tickets.length === 0 ? (
+        <p class={styles.empty}>{messages.nobodyWaiting}</p>
+      ) : (
+        remainingCount > 0 && <p class={styles.hint}>{messages.moreWaiting(remainingCount)}</p>
+      )}
+    </section>
+  );
+}
+
+export function Bookings({ snapshot }: { snapshot: TvSnapshot }) {
+  return snapshot.bookings.length === 0 ? null : (
+    <section class={`${styles.card} ${styles.bookings}`}>
+      <h2 class={styles.title}>{messages.bookings}</h2>
+      <ol class={styles.list} aria-label={messages.bookings}>
+        {snapshot.bookings.map(({ id, start, name, queueName }) => (
+          <li key={id} class={styles.row}>
+            <b>{formatTime(start, snapshot.business.timezone)}</b> {name ?? queueName}
+          </li>
+        ))}
+      </ol>
+    </section>
+  );
+}
+
+export function RecentCalls({ snapshot }: { snapshot: TvSnapshot }) {
+  return (
+    <section class={`${styles.card} ${styles.recent}`}>
+      <h2 class={styles.title}>{messages.recentCalls}</h2>
+      <ol class={styles.list} aria-label={messages.recentCalls}>
+        {snapshot.recentCalls.map((call) => (
+          <li key={call.id} class={styles.row}>
+            <b>{call.code}</b> {describeRecentCall(snapshot, call)}
+          </li>
+        ))}
+      </ol>
+      {snapshot.recentCalls.length === 0 && <p class={styles.empty}>{messages.noRecentCalls}</p>}
+    </section>
+  );
+}
