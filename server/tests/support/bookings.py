@@ -1,3 +1,4 @@
+from chamae.appointments.models import Appointment
 from chamae.appointments.services.booking import create_appointment
 from tests.support.clock import sao_paulo_time
 from tests.support.factories import set_daily_hours
@@ -17,3 +18,20 @@ def create_booking(queue, service, local_start="2027-01-09 14:00", **fields):
         start=sao_paulo_time(local_start),
         **{"customer_name": "Henrique", "source": "counter", **fields},
     )
+
+
+def build_booking_body(queue, service, local_start="2027-01-09 14:00", **fields):
+    return {
+        "queueId": queue.id,
+        "serviceId": service.id,
+        "customerName": "Henrique",
+        "start": sao_paulo_time(local_start).isoformat(),
+        **fields,
+    }
+
+
+def list_active_starts(business):
+    """Return the local start of each uncancelled booking, as "01-09 14:00"."""
+    appointments = Appointment.objects.filter(business=business, cancelled_at__isnull=True)
+    starts = appointments.order_by("start").values_list("start", flat=True)
+    return [f"{start.astimezone(business.zone):%m-%d %H:%M}" for start in starts]
