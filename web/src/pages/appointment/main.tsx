@@ -1,0 +1,4 @@
+import { getPathParameter, renderPage } from '../../renderPage';
+import { AppointmentPage } from './AppointmentPage';
+
+renderPage(<AppointmentPage bookingToken={getPathParameter()} />);

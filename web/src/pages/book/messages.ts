@@ -1,0 +1,36 @@
+import { defineMessages } from '../../i18n/language';
+
+export const messages = defineMessages({
+  'pt-BR': {
+    title: 'Marque seu horário',
+    service: 'Serviço',
+    day: 'Dia',
+    time: 'Horário',
+    timeRequired: 'Escolha um horário.',
+    submit: 'Confirmar horário',
+    blockedToday: 'Sem atendimento hoje. Escolha outro dia.',
+    noSlots: 'Não há horários livres neste dia. Escolha outro.',
+    noDays: 'Este serviço não tem horários livres nos próximos 30 dias.',
+    slotTaken: 'Este horário acabou de ser ocupado. Escolha outro: seus dados continuam aqui.',
+    serviceRemoved: 'Este serviço não está mais disponível. Escolha outro.',
+    throttled: 'Muitas tentativas seguidas. Tente mais tarde ou fale com o balcão.',
+    localTime: 'Horários no fuso do estabelecimento.',
+    displayNote: 'No dia, seu primeiro nome aparece no painel da loja.',
+  },
+  en: {
+    title: 'Book your time',
+    service: 'Service',
+    day: 'Day',
+    time: 'Time',
+    timeRequired: 'Choose a time.',
+    submit: 'Confirm booking',
+    blockedToday: 'No service today. Choose another day.',
+    noSlots: 'This day has no free times. Choose another.',
+    noDays: 'This service has no free times in the next 30 days.',
+    slotTaken: 'That time has just been taken. Choose another: your details are still here.',
+    serviceRemoved: 'This service is no longer offered. Choose another.',
+    throttled: 'Too many attempts. Try later, or ask at the counter.',
+    localTime: "Times are in the business's time zone.",
+    displayNote: "On the day, your first name appears on the shop's display.",
+  },
+});
