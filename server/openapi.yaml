@@ -9,14 +9,14 @@ paths:
       description: List each business date of the range with its hours and bookings.
       parameters:
       - in: query
-        name: end_date
+        name: endDate
         schema:
           type: string
           format: date
         description: Inclusive. At most 125 days in all.
         required: true
       - in: query
-        name: start_date
+        name: startDate
         schema:
           type: string
           format: date
@@ -46,14 +46,14 @@ paths:
       description: List the range's appointments by start time, cancelled ones included.
       parameters:
       - in: query
-        name: end_date
+        name: endDate
         schema:
           type: string
           format: date
         description: Inclusive. At most 125 days in all.
         required: true
       - in: query
-        name: start_date
+        name: startDate
         schema:
           type: string
           format: date
@@ -1661,7 +1661,7 @@ paths:
         module is off.
       parameters:
       - in: query
-        name: service_id
+        name: serviceId
         schema:
           type: string
           format: uuid
@@ -1701,7 +1701,7 @@ paths:
           format: date
         required: true
       - in: query
-        name: service_id
+        name: serviceId
         schema:
           type: string
           format: uuid
@@ -2128,7 +2128,7 @@ paths:
       operationId: queuesSlotsList
       parameters:
       - in: query
-        name: appointment_id
+        name: appointmentId
         schema:
           type: string
           format: uuid
@@ -2146,7 +2146,7 @@ paths:
           format: uuid
         required: true
       - in: query
-        name: service_id
+        name: serviceId
         schema:
           type: string
           format: uuid

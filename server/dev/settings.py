@@ -59,5 +59,4 @@ ACCEPT_SUBSCRIPTION_REPORTS = True
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= {
     "sign_up": "1000/min",
     "sign_in_address": "1000/min",
-    "public_booking": "1000/min",
 }

@@ -1,6 +1,7 @@
 import inspect
 from typing import Any
 
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import Direction
 from rest_framework import serializers
@@ -23,6 +24,14 @@ class ApiSchema(AutoSchema):
     def get_description(self) -> str:  # type: ignore[override]
         """Use only the handler's docstring: a class docstring describes the code, not the API."""
         return inspect.getdoc(getattr(self.view, self.method.lower())) or ""
+
+    def _get_parameters(self) -> list[dict[str, Any]]:
+        """Name query parameters in camelCase, as `parse_query` receives them."""
+        parameters = super()._get_parameters()
+        for parameter in parameters:
+            if parameter["in"] == "query":
+                parameter["name"] = camelize_re.sub(underscore_to_camel, parameter["name"])
+        return parameters
 
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         error_response = self._get_response_for_code(ErrorResponseSerializer, "4XX")  # type: ignore[no-untyped-call]

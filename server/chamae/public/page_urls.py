@@ -4,6 +4,8 @@ from chamae.public.pages import serve_page
 
 PAGE_NAMES_BY_ROUTE = {
     "q/<str:slug>": "join",
+    "q/<str:slug>/book": "book",
+    "a/<str:booking_token>": "appointment",
     "t/<str:notify_token>": "ticket",
     "n/<str:notify_token>": "notices",
     "tv": "tv",

@@ -141,3 +141,10 @@
   box-shadow: 0 0 0 1px var(--brand);
   color: var(--brand);
 }
+
+:disabled + .choice {
+  border-color: transparent;
+  background: var(--inset);
+  color: var(--text-secondary);
+  text-decoration: line-through;
+}

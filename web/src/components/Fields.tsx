@@ -1,4 +1,4 @@
-import type { InputHTMLAttributes } from 'preact';
+import type { ComponentChildren, InputHTMLAttributes } from 'preact';
 import { useEffect, useId, useRef } from 'preact/hooks';
 import { commonMessages } from '../i18n/commonMessages';
 import styles from './Fields.module.css';
@@ -78,7 +78,9 @@ export function SwitchField({ isChecked, onChange, ...row }: SwitchFieldProps) {
 
 interface ChoiceFieldProps<Value extends string> {
   label: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: ComponentChildren; isDisabled?: boolean }[];
+  /** Replaces the two-column grid. */
+  layoutClass?: string;
   value: Value | undefined;
   onChange(value: Value): void;
   hint?: string;
@@ -87,7 +89,7 @@ interface ChoiceFieldProps<Value extends string> {
 
 /** A group of radio buttons, drawn as a grid of pills. */
 export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>) {
-  const { label, options, value, onChange, hint, error } = props;
+  const { label, options, value, onChange, hint, error, layoutClass = styles.choices } = props;
   const id = useId();
   const inputRef = useErrorFocus(error);
   return (
@@ -99,7 +101,7 @@ export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>
       aria-describedby={error && `${id}-error`}
     >
       <legend class={styles.label}>{label}</legend>
-      <div class={styles.choices}>
+      <div class={layoutClass}>
         {options.map((option) => (
           <label key={option.value} class={styles.choiceLabel}>
             <input
@@ -107,6 +109,7 @@ export function ChoiceField<Value extends string>(props: ChoiceFieldProps<Value>
               class={styles.nativeControl}
               type="radio"
               name={id}
+              disabled={option.isDisabled}
               checked={option.value === value}
               onChange={() => onChange(option.value)}
             />

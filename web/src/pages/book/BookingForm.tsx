@@ -49,8 +49,8 @@ export function BookingForm({ queue, initialOptions }: BookingFormProps) {
   const { serviceId, start } = choice;
   const [contact, setContact] = useState({ name: '', phone: '' });
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { mutate, isPending, error } = useMutation((body: BookingRequest, idempotencyKey) =>
-    bookSlot(queue.publicSlug, body, idempotencyKey),
+  const { mutate, isPending, error, failedInput } = useMutation(
+    (body: BookingRequest, idempotencyKey) => bookSlot(queue.publicSlug, body, idempotencyKey),
   );
 
   async function handleSubmit(event: Event): Promise<void> {
@@ -86,8 +86,8 @@ export function BookingForm({ queue, initialOptions }: BookingFormProps) {
         <ContactFields
           value={contact}
           onChange={(change) => setContact((current) => ({ ...current, ...change }))}
-          nameError={nameError}
-          phoneError={phoneError}
+          nameError={contact.name === failedInput?.customerName ? nameError : undefined}
+          phoneError={contact.phone === failedInput?.phone ? phoneError : undefined}
         />
         {start && (
           <Banner tone="booking" icon={CalendarClock}>

@@ -1,6 +1,6 @@
 import { CalendarOff } from 'lucide-preact';
 import { formatTime } from '../../../../common/format';
-import { formatCents } from '../../../../common/money';
+import { formatMoney } from '../../../../common/money';
 import type { BookingDay } from '../../booking/api';
 import { Banner } from '../../components/Banner';
 import { ChoiceField } from '../../components/Fields';
@@ -13,11 +13,14 @@ import type { SlotChoice } from './useSlotChoice';
 
 function DayLabel({ day, isToday }: { day: BookingDay; isToday: boolean }) {
   const formatPart = (options: Intl.DateTimeFormatOptions) =>
-    new Date(day.date).toLocaleDateString(language, { ...options, timeZone: 'UTC' }).replace('.', '');
+    new Date(day.date)
+      .toLocaleDateString(language, { ...options, timeZone: 'UTC' })
+      .replace('.', '');
   return (
     <span class={styles.day}>
       <small>{isToday ? commonMessages.today : formatPart({ weekday: 'short' })}</small>{' '}
-      <strong>{formatPart({ day: 'numeric' })}</strong> <small>{formatPart({ month: 'short' })}</small>
+      <strong>{formatPart({ day: 'numeric' })}</strong>{' '}
+      <small>{formatPart({ month: 'short' })}</small>
     </span>
   );
 }
@@ -74,7 +77,7 @@ export function SlotFields(props: SlotFieldsProps) {
               <span>
                 {name} <small>{durationMin} min</small>
               </span>
-              {priceCents > 0 && <span>{formatCents(priceCents)}</span>}
+              {priceCents > 0 && <span>{formatMoney(priceCents)}</span>}
             </span>
           ),
         }))}

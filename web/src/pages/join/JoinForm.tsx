@@ -3,9 +3,9 @@ import { callApi } from '../../api/client';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, CardTitle } from '../../components/Card';
-import { TextField } from '../../components/Fields';
 import { useMutation } from '../../hooks/useMutation';
 import { LunchBanner } from '../../queue/Availability';
+import { ContactFields } from '../../queue/ContactFields';
 import {
   describeJoinError,
   describeNameError,
@@ -65,23 +65,11 @@ export function JoinForm({ queue }: { queue: PublicQueue }) {
           <WaitChips queue={queue} />
         </div>
         <LunchBanner queue={queue} />
-        <TextField
-          label={queueMessages.name}
-          autocomplete="name"
-          autocapitalize="words"
-          value={values.name}
-          onChange={(name) => updateValues({ name })}
-          error={values.name === failedInput?.name ? nameError : undefined}
-        />
-        <TextField
-          label={queueMessages.phone}
-          isOptional
-          type="tel"
-          autocomplete="tel-national"
-          placeholder="(00) 00000-0000"
-          value={values.phone}
-          onChange={(phone) => updateValues({ phone })}
-          error={values.phone === failedInput?.phone ? phoneError : undefined}
+        <ContactFields
+          value={values}
+          onChange={updateValues}
+          nameError={values.name === failedInput?.name ? nameError : undefined}
+          phoneError={values.phone === failedInput?.phone ? phoneError : undefined}
         />
         <PriorityFields value={values} onChange={updateValues} error={reasonError} />
         {error && !hasFieldError && <Banner tone="danger">{describeJoinError(error)}</Banner>}

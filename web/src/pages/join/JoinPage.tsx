@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'preact/hooks';
+import { BookingInvitation, SavedBookingLinks } from '../../booking/BookingLinks';
 import { Page } from '../../components/Page';
 import { PrivacyFooter } from '../../components/PrivacyFooter';
 import { ErrorPage, LoadingPage } from '../../components/StatusPage';
@@ -57,6 +58,12 @@ export function JoinPage({ slug, isAddingPerson }: JoinPageProps) {
         <JoinForm queue={queue} />
       </div>
       <SavedTicketLinks tickets={data.openTickets} />
+      {queue.acceptsBookings && (
+        <>
+          <SavedBookingLinks slug={slug} />
+          <BookingInvitation queue={queue} />
+        </>
+      )}
       <PrivacyFooter note={isNameDisplayed ? messages.displayNote : undefined} />
     </Page>
   );
