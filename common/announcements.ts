@@ -77,6 +77,8 @@ export function createAnnouncementQueue(stopPlayback: () => void): AnnouncementQ
 
 export type SpeechLanguage = 'pt-BR' | 'en';
 
+export const SPEECH_LANGUAGE_TAGS = { 'pt-BR': 'pt-BR', en: 'en-US' };
+
 const PHRASES = {
   'pt-BR': {
     digits: ['zero', 'um', 'dois', 'três', 'quatro', 'cinco', 'seis', 'sete', 'oito', 'nove'],

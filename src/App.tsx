@@ -14,10 +14,31 @@ import { ConnectionBanner } from './components/system/ConnectionBanner';
 import { ErrorBoundary } from './components/system/ErrorBoundary';
 import { LiveUpdates } from './components/system/LiveUpdates';
 import { ToastHost } from './components/system/ToastHost';
+import { selectDisplayMode } from './features/displayMode';
 import { RootNavigator } from './navigation/RootNavigator';
-import { createAppStore } from './store';
+import { DisplayModeScreen } from './screens/display/DisplayModeScreen';
+import { createAppStore, useAppSelector } from './store';
 
 const CONNECTION_BANNER = <ConnectionBanner />;
+
+/** A display mode replaces every staff screen, stream, sound and toast. */
+function AppContent() {
+  const displayMode = useAppSelector(selectDisplayMode);
+  if (displayMode) {
+    return <DisplayModeScreen mode={displayMode} />;
+  }
+  return (
+    <>
+      <LiveUpdates />
+      <AnnouncementListener />
+      <BillingReporter />
+      <ScreenBannerContext value={CONNECTION_BANNER}>
+        <RootNavigator />
+      </ScreenBannerContext>
+      <ToastHost />
+    </>
+  );
+}
 
 interface AppProps {
   adapters: Adapters;
@@ -37,14 +58,8 @@ export function App({ adapters, serverUrl }: AppProps) {
             <PersistGate persistor={persistor}>
               <AppearanceProvider>
                 <ErrorBoundary>
-                  <LiveUpdates />
-                  <AnnouncementListener />
-                  <BillingReporter />
-                  <ScreenBannerContext value={CONNECTION_BANNER}>
-                    <RootNavigator />
-                  </ScreenBannerContext>
+                  <AppContent />
                 </ErrorBoundary>
-                <ToastHost />
               </AppearanceProvider>
             </PersistGate>
           </Provider>

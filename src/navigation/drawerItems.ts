@@ -3,11 +3,13 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
+import Tv from 'lucide-react-native/icons/tv';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../components';
 import { BoardScreen } from '../screens/board/BoardScreen';
+import { DisplaysScreen } from '../screens/display/DisplaysScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { RegisterScreen } from '../screens/register/RegisterScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -53,6 +55,13 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     labelKey: 'navigation.statistics',
     icon: ChartColumn,
     roles: OWNER_ONLY,
+  },
+  {
+    name: 'Displays',
+    component: DisplaysScreen,
+    labelKey: 'display.title',
+    icon: Tv,
+    roles: ALL_ROLES,
   },
   {
     name: 'Settings',

@@ -10,6 +10,7 @@ export type DrawerParamList = {
   Register: undefined;
   Expenses: undefined;
   Statistics: undefined;
+  Displays: undefined;
   Settings: undefined;
 };
 

@@ -14,6 +14,7 @@ import { baseApi } from '../api/baseApi';
 import { createApiClient } from '../api/client';
 import { authSlice } from '../features/auth/authSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
+import { displayModeSlice } from '../features/displayMode/displayModeSlice';
 import { outboxSlice } from '../features/outbox/outboxSlice';
 import { listenForReplay } from '../features/outbox/replay';
 import { preferencesSlice } from '../features/preferences';
@@ -31,6 +32,10 @@ function createRootReducer(secureStorage: SecureStorage, onOutboxWriteFailure: (
       authSlice.reducer,
     ),
     connection: connectionSlice.reducer,
+    displayMode: persistReducer(
+      { ...buildPersistOptions('displayMode'), storage: secureStorage },
+      displayModeSlice.reducer,
+    ),
     outbox: persistReducer(
       {
         ...buildPersistOptions('outbox'),

@@ -6,14 +6,13 @@ import {
   buildJoinSentence,
   createAnnouncementQueue,
   createEventFilter,
+  SPEECH_LANGUAGE_TAGS,
 } from '../../../common/announcements';
 import { useAdapters, type SoundName } from '../../adapters';
 import { boardApi, type BoardEvent, type BoardSnapshot } from '../../api/board';
 import { selectSignedInUserId } from '../../features/auth';
 import { selectPreferences } from '../../features/preferences';
 import { useAppSelector } from '../../store';
-
-const SPEECH_LANGUAGE_TAGS = { 'pt-BR': 'pt-BR', en: 'en-US' };
 
 function BusinessAnnouncer({ board }: { board: BoardSnapshot }): null {
   const { speech, soundPlayer } = useAdapters();

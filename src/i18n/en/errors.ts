@@ -50,6 +50,8 @@ export const errors: Translation<typeof source> = {
   invalid_phone: 'Check the phone: area code and number, 10 or 11 digits.',
   phone_missing_area_code: 'Include the area code, as in (11) 91234-5678.',
   joined_on_earlier_day: 'This ticket is from a day that has ended.',
+  invalid_pairing_code: 'Wrong or expired code. Check the code that the screen shows now.',
+  wrong_pin: 'Wrong PIN.',
   duplicate_id: 'This entry was already sent.',
   amount_below_instalments: 'The amount is too small for so many instalments.',
   wrong_password: 'Wrong password.',

@@ -3,6 +3,7 @@ export { board } from './board';
 export { branding } from './branding';
 export { common } from './common';
 export { csvExport } from './csvExport';
+export { display } from './display';
 export { errors } from './errors';
 export { expenses } from './expenses';
 export { finish } from './finish';

@@ -47,6 +47,8 @@ export const errors = {
   invalid_phone: 'Confira o telefone: DDD e número, com 10 ou 11 dígitos.',
   phone_missing_area_code: 'Inclua o DDD, como em (11) 91234-5678.',
   joined_on_earlier_day: 'Esta senha é de um dia que já terminou.',
+  invalid_pairing_code: 'Código errado ou vencido. Confira o que a tela mostra agora.',
+  wrong_pin: 'PIN incorreto.',
   duplicate_id: 'Este lançamento já foi enviado.',
   amount_below_instalments: 'O valor é pequeno demais para tantas parcelas.',
   wrong_password: 'Senha incorreta.',

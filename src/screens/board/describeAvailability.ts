@@ -2,12 +2,16 @@ import { formatDate, formatTime, getDayOffset } from '../../../common/format';
 import type { BoardSnapshot } from '../../api/board';
 import { i18n } from '../../i18n';
 
+interface AvailabilityContext extends Pick<BoardSnapshot, 'availability' | 'serverTime'> {
+  business: { timezone: string };
+}
+
 /** Such as "Aberto até 19:00" or "Abre amanhã às 09:00". */
 export function describeAvailability({
   availability,
   business,
   serverTime,
-}: BoardSnapshot): string {
+}: AvailabilityContext): string {
   const { status, closesAt, resumesAt, nextOpeningAt } = availability;
   const { timezone } = business;
 

@@ -1,0 +1,2 @@
+export * from './displayModeSlice';
+export * from './displayModeThunks';

@@ -1,0 +1,99 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DisplayKind } from '../../../common/display';
+import { useUpdateBusinessMutation } from '../../api/business';
+import { getErrorMessage } from '../../api/formErrors';
+import {
+  Button,
+  Header,
+  Notice,
+  Row,
+  RowGroup,
+  screenStyles,
+  ScrollScreen,
+  showToast,
+  SwitchRow,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { DISPLAY_ICONS, DISPLAY_KINDS } from './displayKinds';
+import { PairedDisplays } from './PairedDisplays';
+import { PairingSheet } from './PairingSheet';
+import { StartModeSheet } from './StartModeSheet';
+
+function CodesOnlySwitch({ isCodesOnly }: { isCodesOnly: boolean }) {
+  const { t } = useTranslation();
+  const [updateBusiness, { isLoading, originalArgs }] = useUpdateBusinessMutation();
+
+  async function saveCodesOnly(displayCodesOnly: boolean): Promise<void> {
+    const { error } = await updateBusiness({ displayCodesOnly });
+    if (error) {
+      showToast({ title: getErrorMessage(error), tone: 'danger' });
+    }
+  }
+
+  return (
+    <RowGroup title={t('display.privacy.title')}>
+      <SwitchRow
+        icon={EyeOff}
+        tone="info"
+        label={t('display.privacy.codesOnly')}
+        hint={t('display.privacy.codesOnlyHint')}
+        value={isLoading ? Boolean(originalArgs?.displayCodesOnly) : isCodesOnly}
+        onChange={saveCodesOnly}
+      />
+    </RowGroup>
+  );
+}
+
+export function DisplaysScreen() {
+  const { t } = useTranslation();
+  const { member, business } = useAccount();
+  const [startingKind, setStartingKind] = useState<DisplayKind>();
+  const [isPairing, setIsPairing] = useState(false);
+  const isOwner = member?.role === 'owner';
+  const isExpired = business?.subscription.status === 'expired';
+
+  return (
+    <ScrollScreen
+      header={<Header leading="menu" title={t('display.title')} subtitle={t('display.subtitle')} />}
+      footer={
+        isOwner && (
+          <Button
+            label={t('display.pairing.title')}
+            icon={Plus}
+            size="large"
+            style={screenStyles.mainAction}
+            onPress={() => setIsPairing(true)}
+          />
+        )
+      }
+    >
+      {isExpired && <Notice tone="warning" message={t('display.expired')} />}
+      <RowGroup title={t('display.thisDevice.title')}>
+        {DISPLAY_KINDS.map((kind) => (
+          <Row
+            key={kind}
+            icon={DISPLAY_ICONS[kind]}
+            label={t(`display.thisDevice.${kind}`)}
+            hint={t(`display.thisDevice.${kind}Hint`)}
+            isDisabled={isExpired}
+            onPress={() => setStartingKind(kind)}
+          />
+        ))}
+      </RowGroup>
+      {isOwner && business && (
+        <>
+          <CodesOnlySwitch isCodesOnly={business.displayCodesOnly} />
+          <PairedDisplays timeZone={business.timezone} />
+        </>
+      )}
+      {startingKind && (
+        <StartModeSheet kind={startingKind} onClose={() => setStartingKind(undefined)} />
+      )}
+      {isPairing && <PairingSheet onClose={() => setIsPairing(false)} />}
+    </ScrollScreen>
+  );
+}
