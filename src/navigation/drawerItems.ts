@@ -1,6 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
 import Tv from 'lucide-react-native/icons/tv';
@@ -11,8 +13,10 @@ import type { IconComponent } from '../components';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { DisplaysScreen } from '../screens/display/DisplaysScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { CatalogScreen } from '../screens/queues/CatalogScreen';
 import { RegisterScreen } from '../screens/register/RegisterScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShareScreen } from '../screens/share/ShareScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { ALL_ROLES, OWNER_ONLY, type AccessRule } from './access';
 import type { DrawerParamList } from './routes';
@@ -62,6 +66,20 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     labelKey: 'display.title',
     icon: Tv,
     roles: ALL_ROLES,
+  },
+  {
+    name: 'Share',
+    component: ShareScreen,
+    labelKey: 'share.title',
+    icon: QrCode,
+    roles: ALL_ROLES,
+  },
+  {
+    name: 'Catalog',
+    component: CatalogScreen,
+    labelKey: 'catalog.title',
+    icon: Layers,
+    roles: OWNER_ONLY,
   },
   {
     name: 'Settings',

@@ -11,6 +11,8 @@ export type DrawerParamList = {
   Expenses: undefined;
   Statistics: undefined;
   Displays: undefined;
+  Share: { queueId: string } | undefined;
+  Catalog: undefined;
   Settings: undefined;
 };
 

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from chamae.board.views import finish, queues, snapshots, tickets
+from chamae.board.views import finish, poster, queues, snapshots, tickets
 from chamae.queues.services import transitions
 
 TRANSITION_BY_ACTION = {
@@ -19,6 +19,7 @@ urlpatterns = [
     path("queues/reorder", queues.QueueOrderView.as_view()),
     path("queues/<uuid:queue_id>", queues.QueueView.as_view()),
     path("queues/<uuid:queue_id>/pause", queues.QueuePauseView.as_view()),
+    path("queues/<uuid:queue_id>/poster", poster.PosterView.as_view()),
     path("queues/<uuid:queue_id>/events", snapshots.EventStreamView.as_view()),
     path("queues/<uuid:queue_id>/tickets", tickets.TicketListView.as_view()),
     path("queues/<uuid:queue_id>/call-next", tickets.CallNextView.as_view()),

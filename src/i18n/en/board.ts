@@ -62,7 +62,7 @@ export const board: Translation<typeof source> = {
   empty: {
     title: 'Nobody waiting',
     message: 'Whoever joins by QR code or at the counter shows up here at once.',
-    action: 'Share the queue',
+    action: "Show the queue's QR",
   },
   noQueues: {
     title: 'No queues yet',

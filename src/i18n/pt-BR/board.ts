@@ -59,7 +59,7 @@ export const board = {
   empty: {
     title: 'Ninguém esperando',
     message: 'Quem entrar pelo QR ou pelo balcão aparece aqui na hora.',
-    action: 'Divulgar a fila',
+    action: 'Mostrar QR da fila',
   },
   noQueues: {
     title: 'Nenhuma fila ainda',

@@ -1,6 +1,7 @@
 export { auth } from './auth';
 export { board } from './board';
 export { branding } from './branding';
+export { catalog } from './catalog';
 export { common } from './common';
 export { csvExport } from './csvExport';
 export { display } from './display';
@@ -15,6 +16,7 @@ export { outbox } from './outbox';
 export { pix } from './pix';
 export { register } from './register';
 export { settings } from './settings';
+export { share } from './share';
 export { statistics } from './statistics';
 export { subscription } from './subscription';
 export { team } from './team';

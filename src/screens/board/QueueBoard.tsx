@@ -9,6 +9,7 @@ import { selectPreferences } from '../../features/preferences';
 import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { FinishSheet } from '../register/finish/FinishSheet';
+import { SubscriptionNotice } from '../subscription/SubscriptionNotice';
 import { ActiveTickets } from './ActiveTickets';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
@@ -50,6 +51,7 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
 
   const listHeader = (
     <>
+      <SubscriptionNotice />
       {queue.isPaused && (
         <Touchable style={styles.notice} onPress={openQueueSheet}>
           <Notice tone="warning" icon={CirclePause} message={t('board.queue.paused')} />
@@ -80,7 +82,6 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
         queue={queue}
         header={listHeader}
         onOpenMenu={setMenuTicketId}
-        onOpenQueueSheet={openQueueSheet}
         onRefresh={onRefresh}
       />
       {actions.lastDismissal && <UndoBar dismissal={actions.lastDismissal} actions={actions} />}

@@ -1,16 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Copy from 'lucide-react-native/icons/copy';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../adapters';
 import type { BoardQueue } from '../../api/board';
 import type { Business } from '../../api/business';
 import { getErrorMessage } from '../../api/formErrors';
 import { usePauseQueueMutation } from '../../api/queues';
-import { Notice, Row, RowGroup, Sheet, SwitchRow } from '../../components';
+import { Notice, RowGroup, Sheet, SwitchRow } from '../../components';
+import { CopyRow, ShareRow } from '../../components/sharingRows';
 import { useIsOffline } from '../../features/connection';
 
 interface QueueSheetProps {
@@ -22,10 +19,8 @@ interface QueueSheetProps {
 /** The queue's public link, and the switch that pauses joins through it. */
 export function QueueSheet({ queue, business, onClose }: QueueSheetProps) {
   const { t } = useTranslation();
-  const { sharing, clipboard } = useAdapters();
   const isOffline = useIsOffline();
   const [pauseQueue, pause] = usePauseQueueMutation();
-  const [isCopied, setIsCopied] = useState(false);
   const [shareError, setShareError] = useState<unknown>();
 
   const error = pause.error ?? shareError;
@@ -45,22 +40,12 @@ export function QueueSheet({ queue, business, onClose }: QueueSheetProps) {
         <Notice tone="warning" message={t('board.queue.expired')} />
       ) : (
         <RowGroup>
-          <Row
-            icon={Share2}
-            label={t('board.queue.share')}
-            hasChevron={false}
-            onPress={() => sharing.shareText(shareMessage).catch(setShareError)}
-          />
-          <Row
-            icon={isCopied ? Check : Copy}
-            tone={isCopied ? 'success' : 'brand'}
-            label={t(isCopied ? 'board.queue.copied' : 'board.queue.copy')}
+          <ShareRow label={t('board.queue.share')} text={shareMessage} onError={setShareError} />
+          <CopyRow
+            label={t('board.queue.copy')}
+            copiedLabel={t('board.queue.copied')}
             hint={queue.publicUrl}
-            hasChevron={false}
-            onPress={() => {
-              clipboard.copyText(queue.publicUrl);
-              setIsCopied(true);
-            }}
+            text={queue.publicUrl}
           />
           <SwitchRow
             icon={CirclePause}

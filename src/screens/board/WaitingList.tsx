@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
-import Link from 'lucide-react-native/icons/link';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
@@ -40,18 +41,12 @@ interface WaitingListProps {
   header: ReactElement;
   /** Must keep its identity between renders, or every row re-renders. */
   onOpenMenu(ticketId: string): void;
-  onOpenQueueSheet(): void;
   onRefresh(): unknown;
 }
 
-export function WaitingList({
-  queue,
-  header,
-  onOpenMenu,
-  onOpenQueueSheet,
-  onRefresh,
-}: WaitingListProps) {
+export function WaitingList({ queue, header, onOpenMenu, onRefresh }: WaitingListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sections = useSections(queue);
   const lastWaitingSection = sections.filter(({ key }) => key !== 'pending').pop();
   const estimateLabel = queue.estimate && (
@@ -73,7 +68,12 @@ export function WaitingList({
           icon={Coffee}
           title={t('board.empty.title')}
           message={t('board.empty.message')}
-          action={{ label: t('board.empty.action'), icon: Link, onPress: onOpenQueueSheet }}
+          action={{
+            label: t('board.empty.action'),
+            icon: QrCode,
+            onPress: () =>
+              navigation.navigate('Drawer', { screen: 'Share', params: { queueId: queue.id } }),
+          }}
         />
       }
       renderSectionHeader={({ section }) => (

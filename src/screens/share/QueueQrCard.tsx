@@ -1,0 +1,46 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import type { BoardQueue } from '../../api/board';
+import type { Business } from '../../api/business';
+import { BusinessLogo, Card, Notice, RowLabel, Text } from '../../components';
+import { radius, sizes, spacing, useTheme } from '../../theme';
+
+const QR_SIZE = 208;
+
+export function QueueQrCard({ business, queue }: { business: Business; queue: BoardQueue }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Card>
+      <View style={styles.identity}>
+        <BusinessLogo uri={business.logoUrl} size={sizes.touchTarget} />
+        <RowLabel label={queue.name} hint={business.name} />
+      </View>
+      <View style={[styles.frame, { backgroundColor: colors.brandTint }]}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('share.qrLabel', { queueName: queue.name })}
+          style={[styles.quietZone, { backgroundColor: colors.white }]}
+        >
+          <QRCode value={queue.publicUrl} size={QR_SIZE} />
+        </View>
+      </View>
+      <Text color="textSecondary" isCentered>
+        {t('share.instructions')}
+      </Text>
+      {queue.isPaused && (
+        <Notice tone="warning" icon={CirclePause} message={t('errors.queue_paused')} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  frame: { alignItems: 'center', paddingVertical: spacing.lg, borderRadius: radius.card },
+  quietZone: { padding: spacing.lg, borderRadius: radius.control },
+});
