@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DisplayKind } from '../../../common/display';
-import { useUpdateBusinessMutation } from '../../api/business';
-import { getErrorMessage } from '../../api/formErrors';
 import {
   Button,
   Header,
@@ -14,10 +12,11 @@ import {
   RowGroup,
   screenStyles,
   ScrollScreen,
-  showToast,
   SwitchRow,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useSubscription } from '../../hooks/useSubscription';
+import { useBusinessSetting } from '../settings/useBusinessSetting';
 import { DISPLAY_ICONS, DISPLAY_KINDS } from './displayKinds';
 import { PairedDisplays } from './PairedDisplays';
 import { PairingSheet } from './PairingSheet';
@@ -25,15 +24,7 @@ import { StartModeSheet } from './StartModeSheet';
 
 function CodesOnlySwitch({ isCodesOnly }: { isCodesOnly: boolean }) {
   const { t } = useTranslation();
-  const [updateBusiness, { isLoading, originalArgs }] = useUpdateBusinessMutation();
-
-  async function saveCodesOnly(displayCodesOnly: boolean): Promise<void> {
-    const { error } = await updateBusiness({ displayCodesOnly });
-    if (error) {
-      showToast({ title: getErrorMessage(error), tone: 'danger' });
-    }
-  }
-
+  const switchProps = useBusinessSetting(isCodesOnly, (displayCodesOnly) => ({ displayCodesOnly }));
   return (
     <RowGroup title={t('display.privacy.title')}>
       <SwitchRow
@@ -41,8 +32,7 @@ function CodesOnlySwitch({ isCodesOnly }: { isCodesOnly: boolean }) {
         tone="info"
         label={t('display.privacy.codesOnly')}
         hint={t('display.privacy.codesOnlyHint')}
-        value={isLoading ? Boolean(originalArgs?.displayCodesOnly) : isCodesOnly}
-        onChange={saveCodesOnly}
+        {...switchProps}
       />
     </RowGroup>
   );
@@ -54,7 +44,7 @@ export function DisplaysScreen() {
   const [startingKind, setStartingKind] = useState<DisplayKind>();
   const [isPairing, setIsPairing] = useState(false);
   const isOwner = member?.role === 'owner';
-  const isExpired = business?.subscription.status === 'expired';
+  const isExpired = useSubscription()?.status === 'expired';
 
   return (
     <ScrollScreen

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Crown from 'lucide-react-native/icons/crown';
 import Store from 'lucide-react-native/icons/store';
+import Tv from 'lucide-react-native/icons/tv';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,12 @@ export function BusinessSection({ business }: { business: Business }) {
         label={t('team.title')}
         hint={t('team.hint')}
         onPress={() => navigation.navigate('Team')}
+      />
+      <Row
+        icon={Tv}
+        label={t('display.title')}
+        hint={t('display.settingsHint')}
+        onPress={() => navigation.navigate('Drawer', { screen: 'Displays' })}
       />
       <Row
         icon={Crown}

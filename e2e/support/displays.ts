@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Schemas } from '../../common/api/types';
+import type { Owner } from './accounts';
+
+export async function readPairingCode(page: Page): Promise<string> {
+  return page.getByText(/^[A-Z]{4}-[A-Z]{4}$/).innerText();
+}
+
+/** Pairs an open `/tv` or `/station` page, and waits until it shows the business. */
+export async function pairDisplay(owner: Owner, page: Page): Promise<Schemas['Display']> {
+  const userCode = await readPairingCode(page);
+  const display = await owner.api.post<Schemas['Display']>('/displays', { userCode });
+  await expect(page.getByText(owner.business.name)).toBeVisible();
+  return display;
+}
+
+/** Replaces the page's speech synthesis, and returns the array that collects what it speaks. */
+export async function recordSpeech(page: Page): Promise<string[]> {
+  const sentences: string[] = [];
+  await page.exposeFunction('recordSentence', (text: string) => text && sentences.push(text));
+  await page.evaluate(`speechSynthesis.speak = (utterance) => {
+    recordSentence(utterance.text).then(() => utterance.dispatchEvent(new Event('end')));
+  }, undefined`);
+  return sentences;
+}
