@@ -2123,6 +2123,44 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
           description: ''
+  /queues/{queueId}/poster:
+    get:
+      operationId: queuesPosterRetrieve
+      description: 'An A4 poster with the queue''s QR code. Error: subscription_expired.'
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          default: pt-BR
+          minLength: 1
+      - in: path
+        name: queueId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queues
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
   /queues/{queueId}/slots:
     get:
       operationId: queuesSlotsList
@@ -4280,7 +4318,7 @@ components:
       required:
       - url
     OpenedRegister:
-      oneOf:
+      anyOf:
       - $ref: '#/components/schemas/Register'
       - $ref: '#/components/schemas/RegisterReference'
     OpeningHours:
@@ -4811,6 +4849,7 @@ components:
           nullable: true
         expectedVersion:
           type: integer
+          maximum: 2147483647
           minimum: 1
     PixAccount:
       type: object
@@ -5723,7 +5762,7 @@ components:
       - nextCursor
       - results
     StreamSnapshot:
-      oneOf:
+      anyOf:
       - $ref: '#/components/schemas/StaffSnapshot'
       - $ref: '#/components/schemas/PublicSnapshot'
       - $ref: '#/components/schemas/TvSnapshot'
@@ -5931,6 +5970,7 @@ components:
       properties:
         expectedVersion:
           type: integer
+          maximum: 2147483647
           minimum: 1
     TicketCallRequest:
       type: object
@@ -5940,6 +5980,7 @@ components:
           format: uuid
         expectedVersion:
           type: integer
+          maximum: 2147483647
           minimum: 1
       required:
       - servicePointId
@@ -5979,6 +6020,7 @@ components:
       properties:
         expectedVersion:
           type: integer
+          maximum: 2147483647
           minimum: 1
         serviceRecords:
           type: array

@@ -3,8 +3,10 @@
 import os
 import re
 from typing import Any
+from wsgiref.headers import Headers
 
 from a2wsgi import WSGIMiddleware
+from csp.utils import build_policy
 from django.conf import settings
 from django.core.wsgi import get_wsgi_application
 from whitenoise import WhiteNoise
@@ -16,10 +18,19 @@ from chamae.board.streams.asgi import StreamHandler, handle_lifespan  # noqa: E4
 
 STREAM_PATH_PATTERN = re.compile(r"/api/v1/(business|queues/[^/]+)/events")
 
+
+def add_security_headers(headers: Headers, file_path: str, url: str) -> None:
+    """WhiteNoise answers before Django's middleware, and the build holds the pages' HTML too."""
+    headers["Content-Security-Policy"] = build_policy()
+    headers["Referrer-Policy"] = settings.SECURE_REFERRER_POLICY
+    headers["X-Content-Type-Options"] = "nosniff"
+
+
 stream_application = StreamHandler()
 static_application: Any = WhiteNoise(
     django_wsgi_application,
     root=settings.WEB_BUILD_DIRECTORY,
+    add_headers_function=add_security_headers,
     autorefresh=settings.DEBUG,
     immutable_file_test=r"^/assets/",
     mimetypes={".wav": "audio/wav", ".webmanifest": "application/manifest+json"},

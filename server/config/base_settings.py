@@ -80,7 +80,10 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database.setdefault("OPTIONS", {})["pool"] = {
         "min_size": 1,
         "max_size": DATABASE_POOL_SIZE,
-        "timeout": 10,
+        "timeout": 5,
+        # The pool doubles its retry delay for this long, which would prolong an outage. After it
+        # gives up, the next request starts a new attempt.
+        "reconnect_timeout": 1,
     }
     return database
 
@@ -127,6 +130,7 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
         "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
+        "chamae.core.schema.allow_overlapping_alternatives",
     ],
 }
 
@@ -162,7 +166,7 @@ PUSH_ALLOWED_ORIGINS = [
     r"https://[a-z0-9-]+\.notify\.windows\.com",
 ]
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},

@@ -1,7 +1,7 @@
-from django.urls import include, path
+from django.urls import include, path, re_path
 
 from chamae.businesses.views.logo import serve_logo
-from chamae.core.views import check_health
+from chamae.core.views import UnknownRouteView, check_health
 
 api_patterns = [
     path("", include("chamae.accounts.urls")),
@@ -17,6 +17,7 @@ api_patterns = [
 
 urlpatterns = [
     path("api/v1/", include(api_patterns)),
+    re_path("^api/", UnknownRouteView.as_view()),
     path("healthz", check_health),
     path("media/logos/<uuid:logo_id>.png", serve_logo),
     path("", include("chamae.public.page_urls")),

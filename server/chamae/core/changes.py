@@ -9,7 +9,7 @@ from uuid import UUID
 import psycopg
 from django.db import connection
 
-from chamae.core.database import get_connection_parameters
+from chamae.core.database import database_outage, get_connection_parameters
 from chamae.core.models import ChangeCounter
 
 logger = logging.getLogger(__name__)
@@ -53,8 +53,7 @@ async def listen_for_changes(
     parameters: dict[str, Any] = TCP_KEEPALIVE_PARAMETERS | get_connection_parameters()
     while True:
         try:
-            listener = await psycopg.AsyncConnection.connect(**parameters, autocommit=True)
-            async with listener:
+            async with await _connect_listener(parameters) as listener:
                 await listener.execute(f"LISTEN {CHANNEL_NAME}")
                 on_connect()
                 async for notification in listener.notifies():
@@ -64,3 +63,13 @@ async def listen_for_changes(
         # The pooled connections were probably cut too, and each would delay one request.
         await asyncio.to_thread(connection.pool.drain)  # type: ignore[attr-defined]
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+async def _connect_listener(parameters: dict[str, Any]) -> psycopg.AsyncConnection[Any]:
+    try:
+        listener = await psycopg.AsyncConnection.connect(**parameters, autocommit=True)
+    except psycopg.OperationalError:
+        database_outage.set()
+        raise
+    database_outage.clear()
+    return listener

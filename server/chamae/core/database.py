@@ -1,6 +1,11 @@
+from threading import Event
 from typing import Any
 
 from django.db import connection
+
+# Set while the LISTEN connection can't be opened. Requests then fail at once, where each would
+# hold a thread for the pool's timeout.
+database_outage = Event()
 
 
 def get_connection_parameters() -> dict[str, Any]:

@@ -28,3 +28,17 @@ class IdempotencyKeyReusedError(APIException):
     status_code = status.HTTP_422_UNPROCESSABLE_ENTITY
     default_code = "idempotency_key_reused"
     default_detail = "Idempotency-Key was already used for a different request."
+
+
+class LengthRequiredError(APIException):
+    status_code = status.HTTP_411_LENGTH_REQUIRED
+    default_code = "length_required"
+    default_detail = "A request body needs a Content-Length header."
+
+
+class ServiceUnavailableError(APIException):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "service_unavailable"
+    default_detail = "The database is unavailable. Retry with the same Idempotency-Key."
+    # The exception handler sends this as Retry-After.
+    wait = 1

@@ -36,3 +36,11 @@ class ApiSchema(AutoSchema):
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         error_response = self._get_response_for_code(ErrorResponseSerializer, "4XX")  # type: ignore[no-untyped-call]
         return {**super()._get_response_bodies(direction), "4XX": error_response}
+
+
+def allow_overlapping_alternatives(result: dict[str, Any], **hook_arguments: Any) -> dict[str, Any]:
+    """Write `anyOf` for a union with no discriminator: one response can match two of its shapes."""
+    for schema in result["components"]["schemas"].values():
+        if "oneOf" in schema and "discriminator" not in schema:
+            schema["anyOf"] = schema.pop("oneOf")
+    return result

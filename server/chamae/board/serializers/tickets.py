@@ -72,7 +72,7 @@ class TicketCreateSerializer(JoinSerializer):
 
 
 class TicketActionSerializer(serializers.Serializer[Any]):
-    expected_version = serializers.IntegerField(required=False, min_value=1)
+    expected_version = serializers.IntegerField(required=False, min_value=1, max_value=2**31 - 1)
 
 
 class TicketCorrectionSerializer(JoinSerializer, TicketActionSerializer):

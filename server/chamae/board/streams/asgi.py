@@ -3,10 +3,12 @@
 import asyncio
 import signal
 from collections.abc import Callable
+from io import BytesIO
 from types import FrameType
 from typing import Any
 
 from asgiref.sync import sync_to_async
+from django.core.exceptions import RequestAborted
 from django.core.handlers.asgi import ASGIHandler
 from django.db import connections
 from django.http import HttpRequest, HttpResponseBase
@@ -19,6 +21,15 @@ class StreamHandler(ASGIHandler):
         # The parent's __call__ gives each request a thread of its own until the response ends.
         # Without it, the short synchronous part of all stream requests shares one thread.
         await self.handle(scope, receive, send)
+
+    async def read_body(self, receive: Any) -> BytesIO:
+        # The parent spools a body of any size to disk. The view refuses one by its headers.
+        return BytesIO()
+
+    async def listen_for_disconnect(self, receive: Any) -> None:
+        while (await receive())["type"] != "http.disconnect":
+            pass
+        raise RequestAborted
 
     async def get_response_async(self, request: HttpRequest) -> HttpResponseBase:
         try:

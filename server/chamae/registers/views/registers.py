@@ -4,13 +4,13 @@ from uuid import UUID
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema
 from rest_framework import status
 from rest_framework.exceptions import NotFound
-from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chamae.businesses.access import ALL_STAFF, OWNER_ONLY, StaffView
 from chamae.businesses.models import Role
 from chamae.core.idempotency import idempotent
+from chamae.core.pagination import StrictCursorPagination
 from chamae.core.views import parse_body, parse_query
 from chamae.registers import selectors
 from chamae.registers.models import PixAccount, RegisterState
@@ -75,7 +75,7 @@ class RegisterStatusView(StaffView):
         return Response(RegisterStatusSerializer(register_status).data)
 
 
-class RegisterPagination(CursorPagination):
+class RegisterPagination(StrictCursorPagination):
     ordering = ("-day_key", "-created_at")
     page_size = 30
 

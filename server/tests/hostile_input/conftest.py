@@ -1,0 +1,3 @@
+from tests.access.conftest import shop
+
+__all__ = ["shop"]
