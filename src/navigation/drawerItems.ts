@@ -1,4 +1,5 @@
 import type { ParseKeys } from 'i18next';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
@@ -10,6 +11,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 
 import type { IconComponent } from '../components';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { DisplaysScreen } from '../screens/display/DisplaysScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
@@ -36,6 +38,14 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     labelKey: 'navigation.board',
     icon: ListOrdered,
     roles: ALL_ROLES,
+  },
+  {
+    name: 'Agenda',
+    component: AgendaScreen,
+    labelKey: 'agenda.title',
+    icon: CalendarDays,
+    roles: ALL_ROLES,
+    module: 'agenda',
   },
   {
     name: 'Register',

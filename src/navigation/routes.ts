@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Appointment } from '../api/appointments';
 import type { Expense } from '../api/expenses';
 import type { Ticket } from '../api/tickets';
 
 /** The areas of the drawer. Each has a row in `DRAWER_ITEMS`. */
 export type DrawerParamList = {
   Board: undefined;
+  Agenda: { date?: string } | undefined;
   Register: undefined;
   Expenses: undefined;
   Statistics: undefined;
@@ -21,6 +23,10 @@ export type MemberStackParamList = {
   AddTicket: { queueId: string; queueName: string };
   EditTicket: { ticket: Ticket };
   Outbox: undefined;
+  /** `start` is a suggestion, which the form keeps only if that slot is free. */
+  BookingForm: { date: string; start?: string; appointment?: Appointment };
+  BlockedDays: undefined;
+  BlockDay: { today: string };
   RegisterHistory: undefined;
   PastRegister: { registerId: string };
   PixAccount: undefined;

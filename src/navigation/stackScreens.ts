@@ -1,6 +1,9 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { BlockDayScreen } from '../screens/agenda/BlockDayScreen';
+import { BlockedDaysScreen } from '../screens/agenda/BlockedDaysScreen';
+import { BookingFormScreen } from '../screens/agenda/BookingFormScreen';
 import { AddTicketScreen } from '../screens/board/AddTicketScreen';
 import { EditTicketScreen } from '../screens/board/EditTicketScreen';
 import { AddExpenseScreen } from '../screens/expenses/AddExpenseScreen';
@@ -30,6 +33,9 @@ export const STACK_SCREENS: readonly StackScreen[] = [
   { name: 'AddTicket', component: AddTicketScreen, roles: ALL_ROLES },
   { name: 'EditTicket', component: EditTicketScreen, roles: ALL_ROLES },
   { name: 'Outbox', component: OutboxScreen, roles: ALL_ROLES },
+  { name: 'BookingForm', component: BookingFormScreen, roles: ALL_ROLES, module: 'agenda' },
+  { name: 'BlockedDays', component: BlockedDaysScreen, roles: ALL_ROLES, module: 'agenda' },
+  { name: 'BlockDay', component: BlockDayScreen, roles: OWNER_ONLY, module: 'agenda' },
   {
     name: 'RegisterHistory',
     component: RegisterHistoryScreen,

@@ -1,3 +1,4 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +9,26 @@ import {
   createEventFilter,
   SPEECH_LANGUAGE_TAGS,
 } from '../../../common/announcements';
+import { formatDate, formatTime } from '../../../common/format';
 import { useAdapters, type SoundName } from '../../adapters';
 import { boardApi, type BoardEvent, type BoardSnapshot } from '../../api/board';
 import { selectSignedInUserId } from '../../features/auth';
 import { selectPreferences } from '../../features/preferences';
+import { i18n } from '../../i18n';
 import { useAppSelector } from '../../store';
+import { showToast } from '../toast';
+
+function showBookingToast({ name, start }: BoardEvent, timeZone: string): void {
+  const time = start
+    ? [formatDate(start, timeZone, i18n.language, 'short'), formatTime(start, timeZone)]
+    : [];
+  showToast({
+    tone: 'booking',
+    icon: CalendarPlus,
+    title: i18n.t('agenda.alert'),
+    message: [name, ...time].join(' · '),
+  });
+}
 
 function BusinessAnnouncer({ board }: { board: BoardSnapshot }): null {
   const { speech, soundPlayer } = useAdapters();
@@ -27,6 +43,12 @@ function BusinessAnnouncer({ board }: { board: BoardSnapshot }): null {
       queue.enqueue(() => speech.speak(text, SPEECH_LANGUAGE_TAGS[language]));
 
     switch (event.type) {
+      case 'booking':
+        if (isJoinSoundOn) {
+          playSound('booking');
+        }
+        showBookingToast(event, board.business.timezone);
+        break;
       case 'join':
         if (isJoinSoundOn) {
           playSound('join');
@@ -57,7 +79,7 @@ function BusinessAnnouncer({ board }: { board: BoardSnapshot }): null {
   return null;
 }
 
-/** Plays and speaks joins and calls, whichever screen is open. Mount it once. */
+/** Plays and speaks joins, bookings and calls, whichever screen is open. Mount it once. */
 export function AnnouncementListener() {
   const userId = useAppSelector(selectSignedInUserId);
   const board = boardApi.endpoints.getBoard.useQueryState().currentData;

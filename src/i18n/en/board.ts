@@ -18,7 +18,10 @@ export const board: Translation<typeof source> = {
   skipHint: 'Goes to the end of the queue',
   undoCall: 'Undo call',
   undoArrival: 'Undo arrival',
+  checkedIn: 'Booked · checked in',
   sections: {
+    due: 'Booked for now',
+    scheduled: 'Scheduled',
     priority: 'Priority',
     regular: 'Queue',
     pending: 'Waiting to be sent',

@@ -1,3 +1,4 @@
+export { agenda } from './agenda';
 export { auth } from './auth';
 export { board } from './board';
 export { branding } from './branding';

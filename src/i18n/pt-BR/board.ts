@@ -15,7 +15,10 @@ export const board = {
   skipHint: 'Volta para o fim da fila',
   undoCall: 'Desfazer chamada',
   undoArrival: 'Desfazer chegada',
+  checkedIn: 'Agendado · já chegou',
   sections: {
+    due: 'Horário marcado',
+    scheduled: 'Agendados',
     priority: 'Prioridade',
     regular: 'Fila',
     pending: 'Aguardando envio',

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { BoardQueue } from '../../api/board';
 import { Button, IconButton, screenStyles } from '../../components';
-import { useIsOffline } from '../../features/connection';
+import { useIsOffline, useServerNow } from '../../features/connection';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { getWaitingTickets } from './boardModel';
+import { getWaitingGroup, getWaitingTickets } from './boardModel';
 import type { TicketActions } from './useTicketActions';
 
 export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: TicketActions }) {
@@ -19,7 +19,11 @@ export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: Ti
   const { isBusy, runGuarded } = useGuardedAction();
   const callIcon = useIsNarrowScreen() ? undefined : Megaphone;
 
-  const [nextTicket] = getWaitingTickets(queue);
+  const now = useServerNow();
+  // Before its start, a booking is called only if the customer has checked in.
+  const nextTicket = getWaitingTickets(queue).find(
+    (ticket) => ticket.checkedInAt || getWaitingGroup(ticket, now) !== 'scheduled',
+  );
   const callLabel = [t('board.callNext'), nextTicket?.code].filter(Boolean).join(' · ');
 
   return (
@@ -28,6 +32,7 @@ export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: Ti
         icon={UserPlus}
         label={t('board.form.addTitle')}
         variant="outline"
+        isDisabled={queue.availability.status === 'day_blocked'}
         size="large"
         onPress={() =>
           navigation.navigate('AddTicket', { queueId: queue.id, queueName: queue.name })

@@ -10,6 +10,7 @@ import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { FinishSheet } from '../register/finish/FinishSheet';
 import { SubscriptionNotice } from '../subscription/SubscriptionNotice';
+import { BlockedTodayBanner } from '../agenda/BlockedTodayBanner';
 import { ActiveTickets } from './ActiveTickets';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
@@ -52,6 +53,7 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
   const listHeader = (
     <>
       <SubscriptionNotice />
+      {board.availability.status === 'day_blocked' && <BlockedTodayBanner today={board.dayKey} />}
       {queue.isPaused && (
         <Touchable style={styles.notice} onPress={openQueueSheet}>
           <Notice tone="warning" icon={CirclePause} message={t('board.queue.paused')} />

@@ -15,6 +15,9 @@ export function CodeTile({ tone, children }: PropsWithChildren<{ tone: Tone }>) 
 }
 
 function getTicketTone(ticket: Ticket): Tone {
+  if (ticket.state === 'waiting' && ticket.scheduledAt) {
+    return 'booking';
+  }
   if (ticket.state === 'waiting') {
     return ticket.priority ? 'info' : 'neutral';
   }

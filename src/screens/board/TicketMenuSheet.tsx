@@ -17,6 +17,7 @@ import { Notice, Row, RowGroup, Sheet, type IconComponent } from '../../componen
 import { ContactButtons } from '../../components/ContactButtons';
 import { useServerNow } from '../../features/connection';
 import type { Tone } from '../../theme';
+import { CheckInRow } from '../agenda/CheckInRow';
 import { getStateStartTime, UNDO_WINDOW_MS } from './boardModel';
 import { describeTicket } from './describeTicket';
 import { TicketCode } from './TicketCode';
@@ -81,6 +82,13 @@ export function TicketMenuSheet({
     >
       {isLocked && <Notice tone="warning" icon={CloudOff} message={t('errors.network_error')} />}
       <RowGroup>
+        {ticket.state === 'waiting' && !ticket.checkedInAt && !!ticket.appointmentId && (
+          <CheckInRow
+            appointmentId={ticket.appointmentId}
+            isDisabled={isLocked}
+            onPress={onClose}
+          />
+        )}
         {menuActions.map((action) => (
           <Row
             key={action}

@@ -9,17 +9,21 @@ import { formatWaitRange } from '../../../common/format';
 import type { BoardQueue } from '../../api/board';
 import { addTicketWrite, type Ticket } from '../../api/tickets';
 import { EmptyState, PullToRefresh, screenStyles, SectionLabel, Text } from '../../components';
+import { useServerNow } from '../../features/connection';
 import { usePendingEntries } from '../../features/outbox';
 import { spacing } from '../../theme';
-import { getWaitingTickets } from './boardModel';
+import { getWaitingGroup, getWaitingTickets } from './boardModel';
 import { PendingTicketRow, TicketRow } from './TicketRow';
 
+const WAITING_GROUPS = ['due', 'priority', 'regular', 'scheduled'] as const;
+
 interface Section {
-  key: 'priority' | 'regular' | 'pending';
+  key: (typeof WAITING_GROUPS)[number] | 'pending';
   data: (Ticket | Pick<Ticket, 'id' | 'name'>)[];
 }
 
 function useSections(queue: BoardQueue): Section[] {
+  const now = useServerNow();
   const waitingTickets = getWaitingTickets(queue);
   // The stream may deliver a ticket whose response was lost, before its entry leaves the outbox.
   const pendingTickets = usePendingEntries(addTicketWrite)
@@ -29,8 +33,10 @@ function useSections(queue: BoardQueue): Section[] {
         queueId === queue.id && !queue.tickets.some((ticket) => ticket.id === id),
     );
   const sections: Section[] = [
-    { key: 'priority', data: waitingTickets.filter((ticket) => ticket.priority) },
-    { key: 'regular', data: waitingTickets.filter((ticket) => !ticket.priority) },
+    ...WAITING_GROUPS.map((key) => ({
+      key,
+      data: waitingTickets.filter((ticket) => getWaitingGroup(ticket, now) === key),
+    })),
     { key: 'pending', data: pendingTickets },
   ];
   return sections.filter((section) => section.data.length > 0);
@@ -48,7 +54,9 @@ export function WaitingList({ queue, header, onOpenMenu, onRefresh }: WaitingLis
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sections = useSections(queue);
-  const lastWaitingSection = sections.filter(({ key }) => key !== 'pending').pop();
+  const lastWaitingSection = sections
+    .filter(({ key }) => key !== 'pending' && key !== 'scheduled')
+    .pop();
   const estimateLabel = queue.estimate && (
     <Text variant="hint" color="textSecondary">
       {t('board.estimate', { range: formatWaitRange(queue.estimate) })}

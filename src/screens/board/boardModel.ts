@@ -21,6 +21,14 @@ export function getWaitingTickets(queue: BoardQueue): Ticket[] {
   return queue.tickets.filter((ticket) => ticket.state === 'waiting');
 }
 
+/** The list of the board that a waiting ticket belongs to at `now`. */
+export function getWaitingGroup({ scheduledAt, priority }: Ticket, now: number) {
+  if (scheduledAt) {
+    return Date.parse(scheduledAt) <= now ? 'due' : 'scheduled';
+  }
+  return priority ? 'priority' : 'regular';
+}
+
 /** The tickets that are called or in service. */
 export function getActiveTickets(queue: BoardQueue): Ticket[] {
   return queue.tickets.filter(({ state }) => state === 'called' || state === 'inService');

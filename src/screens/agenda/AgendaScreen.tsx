@@ -1,0 +1,124 @@
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGetAgendaQuery } from '../../api/appointments';
+import type { BoardSnapshot } from '../../api/board';
+import {
+  Button,
+  Header,
+  IconButton,
+  QueryState,
+  Screen,
+  screenStyles,
+  SkeletonBlock,
+} from '../../components';
+import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChange';
+import type { DrawerParamList } from '../../navigation/routes';
+import { AgendaHeader, type AgendaView } from './AgendaHeader';
+import { AppointmentSheet } from './AppointmentSheet';
+import { BoardGate } from './BoardGate';
+import { getWeekRange } from './calendarDates';
+import { DayView } from './DayView';
+import { WeekBar } from './WeekBar';
+import { WeekList } from './WeekList';
+
+const SKELETON = [52, 78, 52, 104, 52].map((height, index) => (
+  <SkeletonBlock key={index} height={height} />
+));
+
+function Agenda({ board }: { board: BoardSnapshot }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<DrawerParamList, 'Agenda'>>();
+  const date = params?.date ?? board.dayKey;
+  const [view, setView] = useState<AgendaView>('day');
+  const [openAppointmentId, setOpenAppointmentId] = useState<string | null>(null);
+
+  const agendaQuery = useGetAgendaQuery(getWeekRange(date));
+  useRefetchOnBusinessChange(agendaQuery.refetch);
+  const days = agendaQuery.currentData;
+  const day = days?.find((candidate) => candidate.date === date);
+  const openAppointment = days
+    ?.flatMap(({ appointments }) => appointments)
+    .find(({ id }) => id === openAppointmentId);
+
+  // With no date in the route, the screen follows today across midnight.
+  const selectDate = (newDate: string) =>
+    navigation.navigate('Drawer', {
+      screen: 'Agenda',
+      params: { date: newDate === board.dayKey ? undefined : newDate },
+    });
+  const showDay = (newDate: string) => {
+    selectDate(newDate);
+    setView('day');
+  };
+  const listProps = {
+    board,
+    onOpenAppointment: setOpenAppointmentId,
+    onRefresh: agendaQuery.refetch,
+  };
+
+  return (
+    <Screen
+      header={
+        <AgendaHeader
+          date={date}
+          today={board.dayKey}
+          days={days}
+          view={view}
+          onChangeView={setView}
+          onSelectDate={showDay}
+        />
+      }
+      footer={
+        <>
+          <IconButton
+            icon={CalendarOff}
+            label={t('agenda.settings.title')}
+            variant="outline"
+            size="large"
+            onPress={() => navigation.navigate('BlockedDays')}
+          />
+          <Button
+            label={t('agenda.newBooking')}
+            icon={Plus}
+            size="large"
+            style={screenStyles.mainAction}
+            onPress={() => navigation.navigate('BookingForm', { date })}
+          />
+        </>
+      }
+    >
+      <WeekBar date={date} today={board.dayKey} onSelectDate={selectDate} />
+      {!days && (
+        <View style={screenStyles.content}>
+          <QueryState query={agendaQuery} skeleton={SKELETON}>
+            {() => null}
+          </QueryState>
+        </View>
+      )}
+      {view === 'day' && day && <DayView key={date} day={day} {...listProps} />}
+      {view === 'week' && days && <WeekList days={days} onSelectDate={showDay} {...listProps} />}
+      {openAppointment && (
+        <AppointmentSheet
+          appointment={openAppointment}
+          board={board}
+          onClose={() => setOpenAppointmentId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function AgendaScreen() {
+  const { t } = useTranslation();
+  return (
+    <BoardGate header={<Header leading="menu" title={t('agenda.title')} />}>
+      {(board) => <Agenda board={board} />}
+    </BoardGate>
+  );
+}

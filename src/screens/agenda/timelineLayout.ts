@@ -1,0 +1,64 @@
+import { DateTime } from 'luxon';
+
+import type { AgendaDay, Appointment } from '../../api/appointments';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+/** Slots start this often, so a shorter booking has this much room on the timeline. */
+const SLOT_MINUTES = 15;
+const MIN_BLOCK_HEIGHT = 52;
+const MIN_MINUTE_HEIGHT = 1.75;
+
+type Booking = Pick<Appointment, 'start' | 'end' | 'durationMin'>;
+
+export interface Placement<Item> {
+  appointment: Item;
+  columnIndex: number;
+  columnCount: number;
+}
+
+export function getBlockMinutes({ durationMin }: Booking): number {
+  return Math.max(durationMin, SLOT_MINUTES);
+}
+
+/** The height of one minute at which the day's shortest booking still fits its two lines. */
+export function getMinuteHeight(appointments: Booking[]): number {
+  const heights = appointments.map((booking) => MIN_BLOCK_HEIGHT / getBlockMinutes(booking));
+  return Math.max(MIN_MINUTE_HEIGHT, ...heights);
+}
+
+/** The start of each hour that the day's opening hours or bookings touch, in epoch milliseconds. */
+export function listHourStarts({ hours, appointments }: AgendaDay, timeZone: string): number[] {
+  const intervals = hours ? [hours, ...appointments] : appointments;
+  const firstTime = Math.min(...intervals.map(({ start }) => Date.parse(start)));
+  const lastTime = Math.max(...intervals.map(({ end }) => Date.parse(end)));
+  const firstHour = DateTime.fromMillis(firstTime, { zone: timeZone }).startOf('hour').toMillis();
+  const hourCount = Math.ceil((lastTime - firstHour) / HOUR_MS);
+  return Array.from({ length: hourCount }, (_, index) => firstHour + index * HOUR_MS);
+}
+
+/** Puts simultaneous bookings, of different queues, side by side. Expects them by start time. */
+export function placeInColumns<Item extends Booking>(appointments: Item[]): Placement<Item>[] {
+  const placements: Placement<Item>[] = [];
+  let cluster: Placement<Item>[] = [];
+  let columnEndTimes: number[] = [];
+
+  for (const appointment of appointments) {
+    const startTime = Date.parse(appointment.start);
+    if (columnEndTimes.every((endTime) => endTime <= startTime)) {
+      cluster = [];
+      columnEndTimes = [];
+    }
+    const freeIndex = columnEndTimes.findIndex((endTime) => endTime <= startTime);
+    const columnIndex = freeIndex === -1 ? columnEndTimes.length : freeIndex;
+    columnEndTimes[columnIndex] = Date.parse(appointment.end);
+
+    const placement = { appointment, columnIndex, columnCount: 0 };
+    placements.push(placement);
+    cluster.push(placement);
+    for (const member of cluster) {
+      member.columnCount = columnEndTimes.length;
+    }
+  }
+  return placements;
+}
