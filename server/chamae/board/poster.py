@@ -1,6 +1,7 @@
 """The A4 poster of a queue. Lengths are in points, from the page's bottom left corner."""
 
 from io import BytesIO
+from threading import Lock
 from typing import NamedTuple
 from xml.sax.saxutils import escape
 
@@ -25,6 +26,8 @@ REGULAR_FONT = TTFont("Vera", "Vera.ttf")
 BOLD_FONT = TTFont("VeraBold", "VeraBd.ttf")
 registerFont(REGULAR_FONT)
 registerFont(BOLD_FONT)
+# Saving a PDF subsets each font through a read position that all threads share.
+FONT_LOCK = Lock()
 
 TEXT_COLOR = HexColor("#111827")
 SECONDARY_TEXT_COLOR = HexColor("#5b6472")
@@ -66,7 +69,8 @@ def render_poster(*, business: Business, queue: Queue, language: str) -> bytes:
     _draw_steps(canvas, texts, brand_color)
     _draw_text(canvas, queue.public_url, _get_row(50, 20), 13, BOLD_FONT)
     _draw_text(canvas, texts.footer, _get_row(MARGIN, 16), 10, color=SECONDARY_TEXT_COLOR)
-    canvas.save()
+    with FONT_LOCK:
+        canvas.save()
     return output.getvalue()
 
 

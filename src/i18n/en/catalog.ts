@@ -13,7 +13,7 @@ export const catalog: Translation<typeof source> = {
     empty: 'No queues yet',
     placeholder: 'E.g. Haircut',
     description:
-      'Each queue has its own letter and QR code, which stay the same when you rename it.',
+      'Each queue has its own letter and QR code. Tap a queue to rename it: both stay the same.',
     deleteMessage: "This queue's link and posters stop working. Its history is kept.",
     codes: 'Tickets {{letter}}001, {{letter}}002…',
     moveUp: 'Move {{name}} up',

@@ -9,7 +9,8 @@ export const catalog = {
     delete: 'Excluir fila',
     empty: 'Nenhuma fila ainda',
     placeholder: 'Ex.: Corte',
-    description: 'Cada fila tem sua letra e seu QR code, que não mudam quando você troca o nome.',
+    description:
+      'Cada fila tem sua letra e seu QR code. Toque em uma fila para trocar o nome: os dois continuam iguais.',
     deleteMessage: 'O link e os cartazes desta fila param de funcionar. O histórico fica guardado.',
     codes: 'Senhas {{letter}}001, {{letter}}002…',
     moveUp: 'Subir {{name}}',

@@ -1,18 +1,11 @@
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
 
 import { useGetBoardQuery } from '../../api/board';
-import {
-  EmptyState,
-  Header,
-  QueryState,
-  ScrollScreen,
-  SkeletonBlock,
-  SkeletonRows,
-} from '../../components';
+import { Header, QueryState, ScrollScreen, SkeletonBlock, SkeletonRows } from '../../components';
 import { selectPreferences } from '../../features/preferences';
 import { useAppSelector } from '../../store';
 import { radius } from '../../theme';
+import { NoQueuesState } from '../queues/NoQueuesState';
 import { findChosenItem } from './boardModel';
 import { QueueBoard } from './QueueBoard';
 
@@ -38,13 +31,7 @@ export function BoardScreen() {
       onRefresh={boardQuery.refetch}
     >
       <QueryState query={boardQuery} skeleton={SKELETON}>
-        {() => (
-          <EmptyState
-            icon={ListPlus}
-            title={t('board.noQueues.title')}
-            message={t('board.noQueues.message')}
-          />
-        )}
+        {() => <NoQueuesState />}
       </QueryState>
     </ScrollScreen>
   );

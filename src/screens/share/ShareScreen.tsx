@@ -1,12 +1,10 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { DrawerNavigationProp } from '@react-navigation/drawer';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
 
 import { useGetBoardQuery } from '../../api/board';
 import {
   ChoiceChips,
-  EmptyState,
   Header,
   QueryState,
   ScrollScreen,
@@ -17,6 +15,7 @@ import { useSubscription } from '../../hooks/useSubscription';
 import type { DrawerParamList } from '../../navigation/routes';
 import { radius } from '../../theme';
 import { findChosenItem } from '../board/boardModel';
+import { NoQueuesState } from '../queues/NoQueuesState';
 import { Paywall } from '../subscription/Paywall';
 import { LinkRows } from './LinkRows';
 import { PosterButton } from './PosterButton';
@@ -63,11 +62,7 @@ export function ShareScreen() {
               <LinkRows business={business} queue={queue} />
             </>
           ) : (
-            <EmptyState
-              icon={ListPlus}
-              title={t('board.noQueues.title')}
-              message={t('board.noQueues.message')}
-            />
+            <NoQueuesState />
           )
         }
       </QueryState>
