@@ -1,4 +1,10 @@
-import { addEstimate, createCallAnnouncer, findChosenQueue, selectFeaturedQueue } from './display';
+import {
+  addEstimate,
+  createCallAnnouncer,
+  findChosenQueue,
+  getDestinationScale,
+  selectFeaturedQueue,
+} from './display';
 
 const NOW = '2027-01-09T13:00:00Z';
 
@@ -46,6 +52,14 @@ test("only a regular ticket takes the queue's estimate", () => {
 
   expect(addEstimate({ code: 'A001' }, queue).estimate).toEqual({ minMinutes: 10, maxMinutes: 15 });
   expect(addEstimate({ code: 'P001' }, queue).estimate).toBeNull();
+});
+
+test.each([
+  ['Rafael', 'Cadeira 2', 1],
+  ['Maximiliano', 'Consultório 12', 0.76],
+  [null, 'Consultório de Fisioterapia Número Dois', 0.55],
+])('the destination "%s, %s" has scale %d', (name, servicePointName, expectedScale) => {
+  expect(getDestinationScale({ name, servicePointName })).toBe(expectedScale);
 });
 
 describe('createCallAnnouncer', () => {

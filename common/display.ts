@@ -41,6 +41,15 @@ export function describeRecentCall(snapshot: TvSnapshot, call: TvCall): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+const FULL_SIZE_DESTINATION_LENGTH = 19;
+const MIN_DESTINATION_SCALE = 0.55;
+
+/** Returns the font scale at which a call's name and service point fit side by side, uncut. */
+export function getDestinationScale({ name, servicePointName }: TvCall): number {
+  const length = (name?.length ?? 0) + (servicePointName?.length ?? 0);
+  return Math.max(MIN_DESTINATION_SCALE, Math.min(1, FULL_SIZE_DESTINATION_LENGTH / length));
+}
+
 export function isPriorityCode(code: string): boolean {
   return code.startsWith('P');
 }

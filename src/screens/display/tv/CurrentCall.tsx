@@ -3,7 +3,12 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getQueueLabel, type TvCall, type TvSnapshot } from '../../../../common/display';
+import {
+  getDestinationScale,
+  getQueueLabel,
+  type TvCall,
+  type TvSnapshot,
+} from '../../../../common/display';
 import { useAdapters } from '../../../adapters';
 import { Icon } from '../../../components';
 import { useTheme } from '../../../theme';
@@ -14,6 +19,7 @@ function CallDetails({ call, queueLabel }: { call: TvCall; queueLabel?: string }
   const { colors } = useTheme();
   const unit = useContext(UnitContext);
   const caption = t(call.state === 'called' ? 'display.tv.callingNow' : 'display.tv.inService');
+  const scale = getDestinationScale(call);
   const pillStyle = {
     paddingHorizontal: 1.4 * unit,
     paddingVertical: 0.4 * unit,
@@ -30,13 +36,15 @@ function CallDetails({ call, queueLabel }: { call: TvCall; queueLabel?: string }
       </TvText>
       <View style={[styles.destination, { gap: unit }]}>
         {!!call.name && (
-          <TvText size={3.2} color="onHeader" style={styles.name}>
+          <TvText size={3.2 * scale} color="onHeader" style={styles.name}>
             {call.name}
           </TvText>
         )}
-        <Icon icon={ArrowRight} color="onHeader" size={2.75 * unit} />
+        <View>
+          <Icon icon={ArrowRight} color="onHeader" size={2.75 * scale * unit} />
+        </View>
         <View style={[styles.servicePoint, pillStyle]}>
-          <TvText size={2.7} color="headerAccent">
+          <TvText size={2.7 * scale} color="headerAccent" isCentered numberOfLines={3}>
             {call.servicePointName}
           </TvText>
         </View>
@@ -75,6 +83,6 @@ export function CurrentCall({ snapshot }: { snapshot: TvSnapshot }) {
 const styles = StyleSheet.create({
   hero: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   destination: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  name: { maxWidth: '50%' },
+  name: { maxWidth: '45%' },
   servicePoint: { flexShrink: 1 },
 });

@@ -13,8 +13,7 @@
 }
 
 .caption,
-.name,
-.servicePoint {
+.name {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -28,10 +27,10 @@
 }
 
 .code {
-  font-size: 12em;
+  font-size: 11.5em;
   font-weight: 900;
   letter-spacing: -0.04em;
-  line-height: 1.05;
+  line-height: 1.04;
   white-space: nowrap;
 }
 
@@ -43,14 +42,15 @@
   display: flex;
   align-items: center;
   justify-content: center;
-  font-size: 2.75em;
+  font-size: calc(2.75em * var(--scale));
+  line-height: 1.2;
   font-weight: 900;
   letter-spacing: -0.02em;
 }
 
 .name {
   flex-shrink: 0;
-  max-width: 50%;
+  max-width: 45%;
   font-size: 1.2em;
 }
 
@@ -61,7 +61,8 @@
 }
 
 .servicePoint {
-  padding: 0.12em 0.55em;
+  min-width: 0;
+  padding: 0.2em 0.55em;
   border-radius: 0.45em;
   background: var(--on-header);
   color: var(--header-accent);

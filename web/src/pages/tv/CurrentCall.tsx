@@ -1,5 +1,5 @@
 import { ArrowRight } from 'lucide-preact';
-import { getQueueLabel, type TvSnapshot } from '../../../../common/display';
+import { getDestinationScale, getQueueLabel, type TvSnapshot } from '../../../../common/display';
 import styles from './CurrentCall.module.css';
 import { messages } from './messages';
 
@@ -26,7 +26,7 @@ export function CurrentCall({ snapshot }: { snapshot: TvSnapshot }) {
       <p key={animationKey} class={isCalled ? `${styles.code} ${styles.pulse}` : styles.code}>
         {call.code}
       </p>
-      <p class={styles.destination}>
+      <p class={styles.destination} style={{ '--scale': getDestinationScale(call) }}>
         {call.name && <span class={styles.name}>{call.name}</span>}
         <ArrowRight class={styles.arrow} />
         <span class={styles.servicePoint}>{call.servicePointName}</span>
