@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '../../common/api/types';
 import { getIsoDate } from '../../common/format';
+import { FakeAgenda } from './FakeAgenda';
+import { FakeFinances } from './FakeFinances';
 import { FakeNotices } from './FakeNotices';
 import { HttpError } from './http';
 
@@ -30,6 +32,9 @@ export class FakeBusiness {
   readonly notices = new FakeNotices((id) =>
     this.saveTicket({ ...this.getTicket(id, undefined), nearNotified: true }),
   );
+  readonly agenda = new FakeAgenda();
+  readonly finances = new FakeFinances();
+  readonly tickets = new Map<string, Ticket>();
   isPaused = false;
   settings: Schemas['Business'] = {
     id: randomUUID(),
@@ -46,7 +51,6 @@ export class FakeBusiness {
   };
 
   private version = 1;
-  private readonly tickets = new Map<string, Ticket>();
   private readonly enqueueTimes = new Map<string, number>();
   private readonly undoSteps = new Map<string, { ticket: Ticket; enqueueTime: number }>();
   private readonly events: Schemas['RecentEvent'][] = [];
@@ -57,6 +61,15 @@ export class FakeBusiness {
     this.version += 1;
     this.onChange();
     this.notices.sendDueNotices(this.listTickets(), this.settings.nearTurnThreshold);
+  }
+
+  updateSettings(
+    changes: Schemas['PatchedBusinessUpdateRequest'] | Partial<Schemas['Business']>,
+  ): Schemas['Business'] {
+    const modules = { ...this.settings.modules, ...changes.modules };
+    this.settings = { ...this.settings, ...changes, modules };
+    this.publishChange();
+    return this.settings;
   }
 
   /** Called and in-service tickets, then waiting ones in call order. */
@@ -213,7 +226,8 @@ export class FakeBusiness {
   }
 
   private saveTicket(ticket: Ticket, eventType?: Schemas['RecentEvent']['type']): Ticket {
-    this.tickets.set(ticket.id, ticket);
+    this.tickets.set(ticket.id, Object.assign(ticket, { position: null }));
+    ticket.position = this.listTickets().find(({ id }) => id === ticket.id)?.position ?? null;
     if (eventType) {
       const { id: ticketId, queueId, name, source, code, servicePointName } = ticket;
       this.events.push({

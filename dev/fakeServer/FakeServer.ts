@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '../../common/api/types';
+import { REQUEST_TIMEOUT_MS } from '../../src/config/api';
 import { FakeBusiness } from './FakeBusiness';
 import { HttpError, type HttpRequest, type HttpResponse } from './http';
 import { STAFF_ROUTES, type RouteHandler } from './routes';
@@ -12,6 +13,8 @@ export type Fault =
   | { type: 'delay'; delayMs: number }
   /** `dropResponse` commits the write, and then loses the connection. */
   | { type: 'dropRequest' | 'dropResponse' }
+  /** The request never reaches the server, and fails only at the client's timeout. */
+  | { type: 'stall' }
   | { type: 'refuse'; status: number; code: string };
 
 export interface FakeAccount {
@@ -111,6 +114,9 @@ export class FakeServer {
     const fault = this.isReachable ? this.takeFault(route) : undefined;
     if (!this.isReachable || fault?.type === 'dropRequest') {
       return undefined;
+    }
+    if (fault?.type === 'stall') {
+      return new Promise((resolve) => setTimeout(() => resolve(undefined), REQUEST_TIMEOUT_MS));
     }
     this.requests.push({ ...request, route });
     if (fault?.type === 'refuse') {

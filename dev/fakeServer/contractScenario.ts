@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '../../common/api/types';
-import type { HttpRequest, HttpResponse } from './http';
-
-type SendRequest = (request: HttpRequest) => Promise<HttpResponse | undefined>;
+import type { HttpRequest, SendRequest } from './http';
 
 /** What both the fake server and the real one must answer, step by step. */
 export const EXPECTED_TRANSCRIPT = [

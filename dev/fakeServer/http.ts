@@ -15,6 +15,9 @@ export interface HttpResponse {
   body?: unknown;
 }
 
+/** Resolves to undefined when the connection is lost. */
+export type SendRequest = (request: HttpRequest) => Promise<HttpResponse | undefined>;
+
 export class HttpError extends Error {
   readonly response: HttpResponse;
 

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../common/api/types';
+import { buildDayStatistics } from './dayStatistics';
 import type { FakeBusiness, TicketAction } from './FakeBusiness';
 import type { HttpResponse } from './http';
 
@@ -16,6 +17,11 @@ export type RouteHandler = (context: RouteContext<never>) => HttpResponse;
 
 const buildOkResponse = (body: unknown): HttpResponse => ({ status: 200, body });
 
+function publishCreation(business: FakeBusiness, body: unknown): HttpResponse {
+  business.publishChange();
+  return { status: 201, body };
+}
+
 function createActionHandler(action: TicketAction): RouteHandler {
   return ({ business, id, body }) => buildOkResponse(business.moveTicket(id, action, body));
 }
@@ -24,6 +30,7 @@ function createActionHandler(action: TicketAction): RouteHandler {
 export const STAFF_ROUTES: Record<string, RouteHandler> = {
   'GET /auth/session': ({ session }) => buildOkResponse(session),
   'GET /business': ({ business }) => buildOkResponse(business.settings),
+  'PATCH /business': ({ business, body }) => buildOkResponse(business.updateSettings(body)),
   'GET /business/board': ({ business }) => buildOkResponse(business.buildSnapshot()),
   'GET /business/events': () => ({ status: 200 }),
   'GET /queues/:id/tickets': ({ business }) => buildOkResponse(business.listTickets()),
@@ -49,4 +56,30 @@ export const STAFF_ROUTES: Record<string, RouteHandler> = {
   'POST /tickets/:id/skip': createActionHandler('skip'),
   'POST /tickets/:id/undo': ({ business, id, body }) =>
     buildOkResponse(business.undoLastMove(id, body)),
+  'GET /services': ({ business }) => buildOkResponse(business.agenda.services),
+  'POST /services': ({ business, body }) =>
+    publishCreation(business, business.agenda.addService(body)),
+  'GET /appointments': ({ business, query: { startDate = '', endDate = '' } }) =>
+    buildOkResponse(business.agenda.listAppointments(startDate, endDate)),
+  'POST /appointments': ({ business, body }) =>
+    publishCreation(business, business.agenda.addAppointment(body, business.settings.timezone)),
+  'GET /register': ({ business }) => buildOkResponse(business.finances.getRegister()),
+  'POST /register': ({ business, session, body }) => {
+    const { finances } = business;
+    const opening = {
+      dayKey: business.buildSnapshot().dayKey,
+      openedByName: session.user.displayName,
+    };
+    return finances.register
+      ? buildOkResponse(finances.register)
+      : publishCreation(business, finances.openRegister(body, opening));
+  },
+  'POST /register/:id/cash-moves': ({ business, body }) =>
+    publishCreation(business, business.finances.addCashMove(body)),
+  'GET /expenses': ({ business, query: { month = '' } }) =>
+    buildOkResponse(business.finances.listExpenses(month)),
+  'POST /expenses': ({ business, body }) =>
+    publishCreation(business, business.finances.addExpense(body)),
+  'GET /stats': ({ business: { tickets, settings }, query: { date = '' } }) =>
+    buildOkResponse(buildDayStatistics([...tickets.values()], date, settings.timezone)),
 };
