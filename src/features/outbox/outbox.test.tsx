@@ -78,6 +78,64 @@ test('a response lost after the commit creates no duplicate', async () => {
   expect(screen.queryByText(/entry/)).toBeNull();
 });
 
+test('a write in flight when the app is killed is sent after the restart', async () => {
+  const board = await openBoard();
+  board.server.setFault(ADD_ROUTE, { type: 'stall' }, 1);
+  await addTicketAtCounter('Ana');
+
+  await restartApp(board.adapters);
+
+  expect(board.listTickets()).toEqual(['A001 Ana']);
+});
+
+test('a write committed just before the app is killed is not duplicated', async () => {
+  const board = await openBoard();
+  board.server.setFault(ADD_ROUTE, { type: 'delay', delayMs: 5_000 }, 1);
+  await addTicketAtCounter('Ana');
+
+  await restartApp(board.adapters);
+
+  expect(board.listTickets()).toEqual(['A001 Ana']);
+  expect(screen.queryByText(/entry/)).toBeNull();
+});
+
+test('a write in flight is not shown as waiting', async () => {
+  const board = await openBoard();
+  board.server.setFault(ADD_ROUTE, { type: 'delay', delayMs: 5_000 }, 1);
+
+  await addTicketAtCounter('Ana');
+
+  expect(screen.queryByText(/waiting to be sent/)).toBeNull();
+});
+
+test('a write that fails late is replayed before one submitted after it', async () => {
+  const { server, business } = await openBoard();
+  business.addTicket({ name: 'Ana' });
+  await pressButton(/Call next/);
+  server.setFault('POST /tickets/:id/arrived', { type: 'stall' }, 1);
+  server.setFault(ADD_ROUTE, { type: 'dropRequest' }, 1);
+  server.requests.length = 0;
+
+  await pressButton('Arrived');
+  await addTicketAtCounter('Bia');
+  await advanceTime(MAX_BACKOFF_MS);
+
+  const writes = server.requests.filter(({ method }) => method === 'POST');
+  expect(writes.map(({ route }) => route)).toEqual(['POST /tickets/:id/arrived', ADD_ROUTE]);
+});
+
+test('a 401 during a replay keeps the remaining writes for the next sign-in', async () => {
+  const board = await openBoard();
+  await board.addTicketsOffline('Ana', 'Bia');
+  board.server.setFault(ADD_ROUTE, { type: 'refuse', status: 401, code: 'not_authenticated' }, 1);
+  await board.restoreConnection();
+
+  await signIn(board.owner);
+  await advanceTime(MAX_BACKOFF_MS);
+
+  expect(board.listTickets()).toEqual(['A001 Ana', 'A002 Bia']);
+});
+
 test('a refused write stays visible and does not block later ones', async () => {
   const board = await openBoard();
   await board.addTicketsOffline('Ana', 'Bia');
@@ -170,6 +228,19 @@ test('a write that the device cannot store is not confirmed', async () => {
 
   expect(screen.getByText(/Couldn't save on this device/)).toBeVisible();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana');
+});
+
+test('a device that cannot store still sends a write while online', async () => {
+  const board = await openBoard();
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await addTicketAtCounter('Ana');
+  setItem.mockRestore();
+  logError.mockRestore();
+
+  expect(screen.getByText('Ticket A001 · Ana')).toBeOnTheScreen();
+  expect(board.listTickets()).toEqual(['A001 Ana']);
 });
 
 describe('after a 401', () => {

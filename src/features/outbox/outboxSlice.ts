@@ -28,9 +28,14 @@ export interface FailedEntry extends OutboxEntry {
 export interface OutboxState {
   pendingEntries: OutboxEntry[];
   failedEntries: FailedEntry[];
+  /**
+   * The pending entries that `submitWrite` still handles, which are neither shown nor replayed.
+   * It is not persisted, so a restart releases them.
+   */
+  submittingIds: string[];
 }
 
-const initialState: OutboxState = { pendingEntries: [], failedEntries: [] };
+const initialState: OutboxState = { pendingEntries: [], failedEntries: [], submittingIds: [] };
 
 function removeEntry<Entry extends OutboxEntry>(entries: Entry[], id: string): Entry | undefined {
   const index = entries.findIndex((entry) => entry.id === id);
@@ -43,6 +48,10 @@ export const outboxSlice = createSlice({
   reducers: {
     entryAdded(state, action: PayloadAction<OutboxEntry>) {
       state.pendingEntries.push(action.payload);
+      state.submittingIds.push(action.payload.id);
+    },
+    submitEnded(state, action: PayloadAction<string>) {
+      state.submittingIds = state.submittingIds.filter((id) => id !== action.payload);
     },
     entryRemoved(state, action: PayloadAction<string>) {
       removeEntry(state.pendingEntries, action.payload);
@@ -76,6 +85,7 @@ export const outboxSlice = createSlice({
 
 export const {
   entryAdded,
+  submitEnded,
   entryRemoved,
   serverFailureCounted,
   entryFailed,
@@ -88,10 +98,21 @@ interface State {
   outbox: OutboxState;
 }
 
-export const selectPendingEntries = createSelector(
+const selectUnsentEntries = createSelector(
   [(state: State) => state.outbox.pendingEntries, (state: State) => selectSignedInUserId(state)],
   (entries, userId) => entries.filter((entry) => entry.userId === userId),
 );
+
+export const selectPendingEntries = createSelector(
+  [selectUnsentEntries, (state: State) => state.outbox.submittingIds],
+  (entries, submittingIds) => entries.filter(({ id }) => !submittingIds.includes(id)),
+);
+
+/** Undefined while the oldest entry is being submitted, so that no later one is sent before it. */
+export function selectReplayableEntry(state: State): OutboxEntry | undefined {
+  const [entry] = selectUnsentEntries(state);
+  return entry && !state.outbox.submittingIds.includes(entry.id) ? entry : undefined;
+}
 
 export const selectFailedEntries = createSelector(
   [(state: State) => state.outbox.failedEntries, (state: State) => selectSignedInUserId(state)],

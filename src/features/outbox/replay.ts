@@ -1,4 +1,4 @@
-import { createAction, isAnyOf, type ListenerMiddlewareInstance } from '@reduxjs/toolkit';
+import { isAnyOf, type ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 
 import { getBackoffDelayMs } from '../../../common/reconnect';
 import { baseApi } from '../../api/baseApi';
@@ -10,14 +10,13 @@ import {
   entryFailed,
   entryRemoved,
   entryRetried,
-  selectPendingEntries,
+  selectReplayableEntry,
   serverFailureCounted,
+  submitEnded,
   type OutboxEntry,
 } from './outboxSlice';
 
 const MAX_SERVER_FAILURE_RETRIES = 5;
-
-export const replayRequested = createAction('outbox/replayRequested');
 
 const outboxApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -65,13 +64,13 @@ const replayEntry =
   };
 
 function selectNextEntry(state: RootState): OutboxEntry | undefined {
-  return selectIsOnline(state) ? selectPendingEntries(state)[0] : undefined;
+  return selectIsOnline(state) ? selectReplayableEntry(state) : undefined;
 }
 
 /** Sends the signed-in user's pending entries one at a time, oldest first. */
 export function listenForReplay(listeners: ListenerMiddlewareInstance): void {
   listeners.startListening.withTypes<RootState, AppDispatch>()({
-    matcher: isAnyOf(replayRequested, entryRetried, connectionStatusChanged),
+    matcher: isAnyOf(submitEnded, entryRetried, connectionStatusChanged),
     async effect(_action, { dispatch, getState, delay, subscribe, unsubscribe }) {
       // One run at a time. It reads the state on each pass, so it sends entries added meanwhile.
       unsubscribe();

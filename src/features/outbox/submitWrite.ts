@@ -6,8 +6,14 @@ import { createLocalError } from '../../api/errors';
 import type { AppThunk } from '../../store';
 import { selectSignedInUserId } from '../auth/authSlice';
 import { selectClockOffsetMs, selectIsOffline } from '../connection/connectionSlice';
-import { entryAdded, entryRemoved, selectPendingEntries, type OutboxEntry } from './outboxSlice';
-import { isRetryable, replayRequested, sendEntry } from './replay';
+import {
+  entryAdded,
+  entryRemoved,
+  selectPendingEntries,
+  submitEnded,
+  type OutboxEntry,
+} from './outboxSlice';
+import { isRetryable, sendEntry } from './replay';
 
 /** A write that may wait in the outbox. Declare it beside its resource's endpoints. */
 export interface OutboxWrite<Args, Data = unknown> {
@@ -23,8 +29,8 @@ export interface OutboxWrite<Args, Data = unknown> {
 export type WriteOutcome<Data> = { status: 'sent'; data: Data } | { status: 'queued' };
 
 /**
- * Sends a write now, or stores it when it can't be sent or earlier writes still wait.
- * Rejects with an `ApiError` when the server refuses it at once; nothing is stored then.
+ * Sends a write now, or leaves it in the outbox when it can't be sent or earlier writes still wait.
+ * Rejects with an `ApiError` when the server refuses it at once; it leaves the outbox then.
  */
 export const submitWrite =
   <Args, Data>(
@@ -50,21 +56,28 @@ export const submitWrite =
       serverFailureCount: 0,
     };
 
-    if (!selectIsOffline(state) && selectPendingEntries(state).length === 0) {
-      const result = await dispatch(sendEntry(entry));
-      if (!result.error) {
-        return { status: 'sent', data: result.data as Data };
-      }
-      if (!isRetryable(result.error)) {
-        throw result.error;
-      }
-    }
-
+    // The entry is stored while its request is in flight, so it survives the end of the process.
     dispatch(entryAdded(entry));
-    if (!(await flushStorage())) {
+    const storageResult = flushStorage();
+    try {
+      if (!selectIsOffline(state) && selectPendingEntries(state).length === 0) {
+        const result = await dispatch(sendEntry(entry));
+        if (!result.error) {
+          dispatch(entryRemoved(entry.id));
+          return { status: 'sent', data: result.data as Data };
+        }
+        if (!isRetryable(result.error)) {
+          throw result.error;
+        }
+      }
+      if (!(await storageResult)) {
+        throw createLocalError('storage_failed');
+      }
+      return { status: 'queued' };
+    } catch (error) {
       dispatch(entryRemoved(entry.id));
-      throw createLocalError('storage_failed');
+      throw error;
+    } finally {
+      dispatch(submitEnded(entry.id));
     }
-    dispatch(replayRequested());
-    return { status: 'queued' };
   };
