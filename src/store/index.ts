@@ -12,6 +12,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 import type { SecureStorage } from '../adapters/types';
 import { baseApi } from '../api/baseApi';
 import { createApiClient } from '../api/client';
+import { listenForTicketResponses } from '../api/ticketResponses';
 import { authSlice } from '../features/auth/authSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
 import { displayModeSlice } from '../features/displayMode/displayModeSlice';
@@ -31,7 +32,10 @@ function createRootReducer(secureStorage: SecureStorage, onOutboxWriteFailure: (
       { ...buildPersistOptions('auth'), storage: secureStorage },
       authSlice.reducer,
     ),
-    connection: connectionSlice.reducer,
+    connection: persistReducer(
+      { ...buildPersistOptions('connection'), storage: AsyncStorage, whitelist: ['clockOffsetMs'] },
+      connectionSlice.reducer,
+    ),
     displayMode: persistReducer(
       { ...buildPersistOptions('displayMode'), storage: secureStorage },
       displayModeSlice.reducer,
@@ -40,6 +44,7 @@ function createRootReducer(secureStorage: SecureStorage, onOutboxWriteFailure: (
       {
         ...buildPersistOptions('outbox'),
         storage: AsyncStorage,
+        blacklist: ['submittingIds'],
         writeFailHandler: onOutboxWriteFailure,
       },
       outboxSlice.reducer,
@@ -78,6 +83,7 @@ export function createAppStore({ secureStorage, serverUrl }: StoreOptions) {
   };
   const listeners = createListenerMiddleware();
   listenForReplay(listeners);
+  listenForTicketResponses(listeners);
 
   const store = configureStore({
     reducer: createRootReducer(secureStorage, () => (outboxWriteFailureCount += 1)),

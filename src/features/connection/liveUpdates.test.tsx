@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getVisibleCodes } from '../../../dev/jest/board';
+import { addTicketAtCounter, getVisibleCodes } from '../../../dev/jest/board';
 import {
   advanceTime,
   pressButton,
@@ -106,6 +106,47 @@ test("wait times follow the server's clock", async () => {
   business.buildSnapshot = () => ({ ...buildSnapshot(), serverTime: '2026-03-07T10:12:30-03:00' });
 
   await renderSignedInApp(owner);
+
+  expect(screen.getByText('12 min')).toBeVisible();
+});
+
+describe('when only the response of a write arrives', () => {
+  async function openBoardWithoutUpdates() {
+    const { server, owner, business } = startFakeServer();
+    business.addTicket({ name: 'Ana' });
+    await renderSignedInApp(owner);
+    server.silenceStreams();
+    server.setFault('GET /business/events', { type: 'dropRequest' });
+    server.setFault('GET /business/board', { type: 'dropRequest' });
+  }
+
+  test('a called ticket is shown as called', async () => {
+    await openBoardWithoutUpdates();
+
+    await pressButton(/Call next/);
+
+    expect(screen.getByRole('button', { name: 'Arrived' })).toBeVisible();
+  });
+
+  test('an added ticket is listed', async () => {
+    await openBoardWithoutUpdates();
+
+    await addTicketAtCounter('Bia');
+
+    expect(getVisibleCodes()).toEqual(['A001', 'A002']);
+  });
+});
+
+test("a cold start with no network keeps the server's clock", async () => {
+  const { server, owner, business } = startFakeServer();
+  business.addTicket({ name: 'Ana' });
+  const buildSnapshot = business.buildSnapshot.bind(business);
+  business.buildSnapshot = () => ({ ...buildSnapshot(), serverTime: '2026-03-07T10:12:30-03:00' });
+  const adapters = await renderSignedInApp(owner);
+  await advanceTime(3_000);
+  server.setReachable(false);
+
+  await restartApp(adapters);
 
   expect(screen.getByText('12 min')).toBeVisible();
 });
