@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { radius, sizes, spacing, type Theme } from '../theme';
 import { Text } from './Text';
 
@@ -13,14 +14,18 @@ export interface FieldProps {
 
 /** The label above an input, and its hint or error below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
+  useVoiceOverAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="hint" color="danger">
-          {error}
-        </Text>
+        // On Android only a View maps `aria-live`.
+        <View aria-live="polite">
+          <Text role="alert" variant="hint" color="danger">
+            {error}
+          </Text>
+        </View>
       )}
       {!error && !!hint && (
         <Text variant="hint" color="textSecondary">

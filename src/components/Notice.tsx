@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { radius, spacing, TONE_ROLES, useTheme, type Tone } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'danger', icon = CircleAlert }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_ROLES[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   if (!message) {
     return null;
   }

@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabel } from './RowLabel';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps {
   label: string;
@@ -22,8 +22,12 @@ export interface RowProps {
   /** Turn off for a row that acts at once and opens nothing. */
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** For a row whose `onPress` only repeats its `trailing` control, which has the focus and role. */
+  isControlLabel?: boolean;
   onPress?(): void;
 }
+
+const CONTROL_LABEL_PROPS: TouchableProps = { accessible: false, role: 'none', tabIndex: -1 };
 
 /** A settings, menu or list row: tile, label, hint, then a value, chevron or control. */
 export function Row({
@@ -35,6 +39,7 @@ export function Row({
   trailing,
   hasChevron = !trailing,
   isDisabled = false,
+  isControlLabel = false,
   onPress,
 }: RowProps) {
   const content = (
@@ -52,7 +57,12 @@ export function Row({
   return (
     <View style={[styles.row, isDisabled && styles.disabled]}>
       {onPress ? (
-        <Touchable disabled={isDisabled} onPress={onPress} style={styles.content}>
+        <Touchable
+          {...(isControlLabel && CONTROL_LABEL_PROPS)}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (

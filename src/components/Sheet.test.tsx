@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import '../i18n';
 import { Sheet } from './Sheet';
@@ -38,4 +39,22 @@ test('a sheet with typed text closes only after the discard is confirmed', () =>
   pressButton('Descartar');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('opening a sheet dismisses the keyboard', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  renderSheet();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that replaces another opens after a delay', () => {
+  renderSheet();
+
+  screen.rerender(<Sheet key="next" title="Vale" onClose={jest.fn()} />);
+  expect(screen.queryByText('Vale')).toBeNull();
+  act(() => jest.advanceTimersByTime(100));
+
+  expect(screen.getByText('Vale')).toBeOnTheScreen();
 });

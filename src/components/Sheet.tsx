@@ -1,7 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { radius, sizes, spacing, useTheme, useThemedStyles, type Theme } from '../theme';
@@ -23,6 +30,31 @@ export interface SheetProps extends PropsWithChildren {
   isDirty?: boolean;
   /** Called after the user dismisses the sheet. Unmount the sheet in response. */
   onClose(): void;
+}
+
+/** iOS refuses to present a modal while it dismisses another, and then blocks every touch. */
+const REPLACEMENT_DELAY_MS = 100;
+
+/** True from a sheet's unmount until the end of that commit. */
+let isSheetUnmounting = false;
+
+function useShowOnMount(sheetRef: RefObject<ActionSheetRef | null>): void {
+  useEffect(() => {
+    // ActionSheet avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    const showSheet = () => sheetRef.current?.show();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    if (isSheetUnmounting) {
+      timer = setTimeout(showSheet, REPLACEMENT_DELAY_MS);
+    } else {
+      showSheet();
+    }
+    return () => {
+      clearTimeout(timer);
+      isSheetUnmounting = true;
+      Promise.resolve().then(() => (isSheetUnmounting = false));
+    };
+  }, [sheetRef]);
 }
 
 /** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet ... />}`. */
@@ -47,7 +79,7 @@ export function Sheet({
   useEffect(() => {
     latestProps.current = { isDirty, onClose };
   });
-  useEffect(() => sheetRef.current?.show(), []);
+  useShowOnMount(sheetRef);
 
   const hideSheet = () => sheetRef.current?.hide();
   const requestClose = () => {

@@ -13,6 +13,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <Row
       {...rowProps}
+      isControlLabel
+      onPress={() => onChange(!value)}
       trailing={
         <Switch
           aria-label={rowProps.label}

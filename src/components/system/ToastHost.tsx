@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { FLOATING_SHADOW, sizes, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -12,6 +13,7 @@ import { RowLabel } from '../RowLabel';
 import type { ToastOptions } from '../toast';
 
 function ToastCard({ title, message, tone = 'success', icon, action }: ToastOptions) {
+  useVoiceOverAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <Card role="alert" aria-live="polite" style={styles.card}>
       <IconTile icon={icon ?? (tone === 'success' ? CircleCheck : CircleAlert)} tone={tone} />
