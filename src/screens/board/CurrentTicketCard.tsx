@@ -45,7 +45,8 @@ export function CurrentTicketCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isBusy, runGuarded } = useGuardedAction();
-  const RepeatButton = useIsNarrowScreen() ? IconButton : Button;
+  const isNarrowScreen = useIsNarrowScreen();
+  const RepeatButton = isNarrowScreen ? IconButton : Button;
   const runAction = (action: TicketAction) => runGuarded(() => actions.runAction(action, ticket));
 
   const isCalled = ticket.state === 'called';
@@ -60,8 +61,8 @@ export function CurrentTicketCard({
   return (
     <Card style={[styles.card, { borderColor: isCalled ? colors.brand : colors.success }]}>
       <View>
-        <View style={styles.titleRow}>
-          <View style={styles.identity}>
+        <View style={[styles.title, isNarrowScreen && styles.stackedTitle]}>
+          <View style={[styles.identity, !isNarrowScreen && styles.identityInRow]}>
             <Text variant="hero">{ticket.code}</Text>
             <Text variant="title" style={styles.name}>
               {ticket.name}
@@ -107,9 +108,12 @@ export function CurrentTicketCard({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1.5, borderRadius: radius.hero },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flexDirection: 'row', alignItems: 'flex-start', columnGap: spacing.sm },
+  // Beside the badge, a large font scale would break the code across two lines.
+  stackedTitle: { flexDirection: 'column-reverse' },
+  identityInRow: { flex: 1 },
   identity: {
-    flex: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -6,25 +6,28 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { Ticket } from '../../api/tickets';
-import { Badge, Icon, RowLabel, Text, Touchable } from '../../components';
+import {
+  Badge,
+  GroupedListItem,
+  Icon,
+  RowLabel,
+  Text,
+  Touchable,
+  type GroupPosition,
+} from '../../components';
 import { useServerNow } from '../../features/connection';
-import { radius, spacing, useThemedStyles, type Theme } from '../../theme';
+import { spacing } from '../../theme';
 import { countWholeMinutes } from './boardModel';
 import { describeTicket } from './describeTicket';
 import { CodeTile, TicketCode } from './TicketCode';
 
 const LONG_WAIT_MINUTES = 30;
 
-/** The rows of a virtualized section draw one card between them. */
-interface RowEdges {
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function RowFrame({ isFirst, isLast, children }: PropsWithChildren<RowEdges>) {
-  const styles = useThemedStyles(createStyles);
+function RowFrame({ children, ...groupPosition }: PropsWithChildren<GroupPosition>) {
   return (
-    <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <View style={groupPosition.isLast && styles.sectionEnd}>
+      <GroupedListItem {...groupPosition}>{children}</GroupedListItem>
+    </View>
   );
 }
 
@@ -41,16 +44,15 @@ function WaitTime({ joinedAt }: { joinedAt: string }) {
   );
 }
 
-interface TicketRowProps extends RowEdges {
+interface TicketRowProps extends GroupPosition {
   ticket: Ticket;
   onPress(ticketId: string): void;
 }
 
-function TicketRowView({ ticket, onPress, ...edges }: TicketRowProps) {
+function TicketRowView({ ticket, onPress, ...groupPosition }: TicketRowProps) {
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
   return (
-    <RowFrame {...edges}>
+    <RowFrame {...groupPosition}>
       <Touchable
         accessibilityHint={t('board.ticketOptions', { code: ticket.code })}
         style={styles.content}
@@ -79,11 +81,10 @@ function areRowPropsEqual(previous: TicketRowProps, next: TicketRowProps): boole
 export const TicketRow = memo(TicketRowView, areRowPropsEqual);
 
 /** A ticket that waits in the outbox, and so has no code yet. */
-export function PendingTicketRow({ name, ...edges }: RowEdges & { name: string }) {
+export function PendingTicketRow({ name, ...groupPosition }: GroupPosition & { name: string }) {
   const { t } = useTranslation();
-  const styles = useThemedStyles(createStyles);
   return (
-    <RowFrame {...edges}>
+    <RowFrame {...groupPosition}>
       <View accessible style={styles.content}>
         <CodeTile tone="warning">
           <Icon icon={CloudUpload} color="warning" />
@@ -94,29 +95,13 @@ export function PendingTicketRow({ name, ...edges }: RowEdges & { name: string }
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    frame: {
-      borderWidth: 1,
-      borderTopWidth: 0,
-      borderColor: colors.border,
-      backgroundColor: colors.card,
-    },
-    first: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    last: {
-      marginBottom: spacing.lg,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
-    content: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.md,
-      paddingVertical: 10,
-    },
-  });
+const styles = StyleSheet.create({
+  sectionEnd: { marginBottom: spacing.lg },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+});
