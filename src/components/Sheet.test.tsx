@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import '../i18n';
 import { Sheet } from './Sheet';
@@ -50,9 +50,9 @@ test('opening a sheet dismisses the keyboard', () => {
 });
 
 test('a sheet that replaces another opens after a delay', () => {
-  renderSheet();
+  render(<Sheet key="first" title="Sangria" onClose={jest.fn()} />, { wrapper: View });
 
-  screen.rerender(<Sheet key="next" title="Vale" onClose={jest.fn()} />);
+  screen.rerender(<Sheet key="second" title="Vale" onClose={jest.fn()} />);
   expect(screen.queryByText('Vale')).toBeNull();
   act(() => jest.advanceTimersByTime(100));
 
