@@ -102,6 +102,21 @@ test('with the permission denied, the open page plays a sound and vibrates', asy
   await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration', 'sound']);
 });
 
+test('calling again alerts the open page a second time', async ({ owner, openPage }) => {
+  const page = await openPage(await joinAtPosition(owner, 0));
+  await expect(page.getByText("You're next")).toBeVisible();
+  await page.evaluate(() => {
+    window.alerts = [];
+    navigator.vibrate = () => window.alerts.push('vibration');
+  });
+  const ticket = await callNextTicket(owner);
+  await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration']);
+
+  await owner.api.post(`/tickets/${ticket.id}/recall`, {});
+
+  await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration', 'vibration']);
+});
+
 for (const [browserName, userAgent, expectedText] of [
   ['an iPhone tab', IPHONE_USER_AGENT, 'Add to Home Screen'],
   [

@@ -33,6 +33,7 @@ class PublicTicketSerializer(serializers.Serializer[Any]):
     estimate = WaitEstimateSerializer(allow_null=True)
     called_at = serializers.DateTimeField(allow_null=True)
     service_point_name = serializers.CharField(source="service_point.name", allow_null=True)
+    version = serializers.IntegerField(help_text="Rises with each change, a recall included.")
 
 
 class TicketSerializer(PublicTicketSerializer):
@@ -54,7 +55,6 @@ class TicketSerializer(PublicTicketSerializer):
     service_point_id = serializers.UUIDField(allow_null=True)
     attendant_uid = serializers.UUIDField(source="attendant_id", allow_null=True)
     near_notified = serializers.BooleanField()
-    version = serializers.IntegerField()
 
 
 class JoinSerializer(serializers.Serializer[Any]):

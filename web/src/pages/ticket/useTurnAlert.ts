@@ -21,16 +21,21 @@ export function playAlert(): void {
   callSound.play().catch(() => {});
 }
 
-/** Plays the sound and vibrates when the ticket advances to `Near` or `Called`. */
-export function useTurnAlert(stage: TurnStage): void {
-  const previousStage = useRef(stage);
+/**
+ * Plays the sound and vibrates when the ticket advances to `Near` or `Called`, and on a recall,
+ * which raises the `version` of a called ticket.
+ */
+export function useTurnAlert(stage: TurnStage, version: number): void {
+  const previous = useRef({ stage, version });
 
   useEffect(() => {
-    if (stage > previousStage.current && stage !== TurnStage.Finished) {
+    const hasAdvanced = stage > previous.current.stage && stage !== TurnStage.Finished;
+    const isStillCalled = stage === TurnStage.Called && previous.current.stage === stage;
+    if (hasAdvanced || (isStillCalled && version > previous.current.version)) {
       playAlert();
     }
-    previousStage.current = stage;
-  }, [stage]);
+    previous.current = { stage, version };
+  }, [stage, version]);
 
   useEffect(() => {
     // Safari lets an element play later only if it was loaded during a user gesture.
