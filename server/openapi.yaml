@@ -4487,6 +4487,9 @@ components:
         servicePointName:
           type: string
           nullable: true
+        version:
+          type: integer
+          description: Rises with each change, a recall included.
         queueId:
           type: string
           format: uuid
@@ -4517,6 +4520,7 @@ components:
       - scheduledAt
       - servicePointName
       - state
+      - version
     PaginatedRegisterSummaryList:
       type: object
       required:
@@ -5018,6 +5022,9 @@ components:
         servicePointName:
           type: string
           nullable: true
+        version:
+          type: integer
+          description: Rises with each change, a recall included.
       required:
       - calledAt
       - code
@@ -5026,6 +5033,7 @@ components:
       - position
       - servicePointName
       - state
+      - version
     PushKey:
       type: object
       properties:
@@ -5877,6 +5885,9 @@ components:
         servicePointName:
           type: string
           nullable: true
+        version:
+          type: integer
+          description: Rises with each change, a recall included.
         queueId:
           type: string
           format: uuid
@@ -5940,8 +5951,6 @@ components:
           nullable: true
         nearNotified:
           type: boolean
-        version:
-          type: integer
       required:
       - attendantUid
       - calledAt
