@@ -106,7 +106,6 @@ export function AppointmentSheet({ appointment, board, onClose }: AppointmentShe
     capitalize(date),
     t('board.minutes', { minuteCount: appointment.durationMin }),
     ticketCode && t('agenda.details.ticket', { code: ticketCode }),
-    phone && formatPhone(phone),
   ];
 
   return (
@@ -118,7 +117,10 @@ export function AppointmentSheet({ appointment, board, onClose }: AppointmentShe
       footer={isConfirmingCancel ? cancelButtons : checkInButton}
       onClose={onClose}
     >
-      <Text color="textSecondary">{facts.filter(Boolean).join(' · ')}</Text>
+      <Text color="textSecondary">
+        {facts.filter(Boolean).join(' · ')}
+        {!!phone && `\n${formatPhone(phone)}`}
+      </Text>
       {isConfirmingCancel ? (
         <Notice tone="warning" icon={CalendarX} message={t('agenda.details.cancelWarning')} />
       ) : (
