@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { formatTime } from '../../../common/format';
 import type { Ticket } from '../../api/tickets';
 import {
   Badge,
@@ -16,6 +17,7 @@ import {
   type GroupPosition,
 } from '../../components';
 import { useServerNow } from '../../features/connection';
+import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { countWholeMinutes } from './boardModel';
 import { describeTicket } from './describeTicket';
@@ -44,6 +46,11 @@ function WaitTime({ joinedAt }: { joinedAt: string }) {
   );
 }
 
+function BookedTime({ scheduledAt }: { scheduledAt: string }) {
+  const { business } = useAccount();
+  return business && <Badge tone="booking" label={formatTime(scheduledAt, business.timezone)} />;
+}
+
 interface TicketRowProps extends GroupPosition {
   ticket: Ticket;
   onPress(ticketId: string): void;
@@ -60,7 +67,11 @@ function TicketRowView({ ticket, onPress, ...groupPosition }: TicketRowProps) {
       >
         <TicketCode ticket={ticket} />
         <RowLabel label={ticket.name} hint={describeTicket(ticket, t)} maxLineCount={2} />
-        <WaitTime joinedAt={ticket.joinedAt} />
+        {ticket.scheduledAt ? (
+          <BookedTime scheduledAt={ticket.scheduledAt} />
+        ) : (
+          <WaitTime joinedAt={ticket.joinedAt} />
+        )}
         <Icon icon={EllipsisVertical} color="textSecondary" />
       </Touchable>
     </RowFrame>
