@@ -8,7 +8,7 @@ import { ROOT_DIRECTORY } from '../../scripts/environment';
 import { getUvicornCommand } from '../../scripts/processes';
 import { SERVER_ENVIRONMENT } from './environment';
 
-const START_TIMEOUT_MS = 60_000;
+const START_TIMEOUT_MS = 100_000;
 
 async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, '127.0.0.1');
@@ -27,11 +27,11 @@ export async function createRestartableServer() {
   return {
     url,
     async start(): Promise<void> {
-      serverProcess = spawn(`exec ${getUvicornCommand(port)}`, {
+      serverProcess = spawn(`exec ${getUvicornCommand(port)} --log-level warning`, {
         cwd: ROOT_DIRECTORY,
         env: SERVER_ENVIRONMENT,
         shell: true,
-        stdio: 'ignore',
+        stdio: ['ignore', 'ignore', 'inherit'],
       });
       await expect(() => fetch(`${url}/healthz`)).toPass({ timeout: START_TIMEOUT_MS });
     },
