@@ -1,5 +1,6 @@
 """Routes event streams to Django's ASGI handler and all other requests to a bounded thread pool."""
 
+import gc
 import os
 import re
 from typing import Any
@@ -36,6 +37,11 @@ static_application: Any = WhiteNoise(
     mimetypes={".wav": "audio/wav", ".webmanifest": "application/manifest+json"},
 )
 request_application = WSGIMiddleware(static_application, workers=settings.REQUEST_THREAD_COUNT)
+
+# Open streams hold many long-lived objects, and a full collection stops every thread while it
+# visits them. The default threshold is 700.
+gc.freeze()
+gc.set_threshold(10_000)
 
 
 async def application(scope: Any, receive: Any, send: Any) -> None:

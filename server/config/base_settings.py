@@ -92,7 +92,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": [],
     "DEFAULT_PERMISSION_CLASSES": ["chamae.core.permissions.DenyAll"],
     "DEFAULT_PARSER_CLASSES": ["chamae.core.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["chamae.core.renderers.CamelCaseRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "chamae.core.negotiation.FirstRendererNegotiation",
     "DEFAULT_SCHEMA_CLASS": "chamae.core.schema.ApiSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",

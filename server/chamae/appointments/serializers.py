@@ -19,12 +19,13 @@ from chamae.core.fields import (
     PhoneField,
     SingleLineField,
 )
+from chamae.core.serializers import RowSerializer
 from chamae.queues.models import TicketState
 
 MAX_RANGE_DAYS = 125
 
 
-class AppointmentSummarySerializer(serializers.Serializer[Any]):
+class AppointmentSummarySerializer(RowSerializer):
     id = serializers.UUIDField()
     queue_name = serializers.CharField(source="queue.name")
     service_name = serializers.CharField(source="service.name")

@@ -6,13 +6,13 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
-
 from chamae.board.serializers.displays import StationSnapshotSerializer, TvSnapshotSerializer
 from chamae.board.serializers.snapshots import PublicSnapshotSerializer, StaffSnapshotSerializer
-from chamae.board.state import BoardState
+from chamae.board.state import BoardState, get_board_lock
 from chamae.board.tv_panel import TvPanel
 from chamae.businesses.subscription import require_subscription
+from chamae.core.renderers import CamelCaseRenderer
+from chamae.core.serializers import serialize_instance
 
 
 class AudienceKind(Enum):
@@ -29,25 +29,29 @@ class Audience:
     queue_id: UUID | None = None
 
 
-@lru_cache(maxsize=32)
 def encode_snapshot(board: BoardState, audience: Audience) -> bytes:
     """Return JSON. Raises a 404 for a deleted queue and a 402 for an ended subscription."""
+    with get_board_lock(board.business.id):
+        return _encode_snapshot(board, audience)
+
+
+@lru_cache(maxsize=32)
+def _encode_snapshot(board: BoardState, audience: Audience) -> bytes:
     if audience.kind is not AudienceKind.STAFF:
         require_subscription(board.business)
     if audience.queue_id:
         board = replace(board, queues=[board.get_queue_state(audience.queue_id)])
-    encoded_snapshot: bytes = CamelCaseJSONRenderer().render(_serialize_board(board, audience.kind))
-    return encoded_snapshot
+    return CamelCaseRenderer().render(_serialize_board(board, audience.kind))
 
 
 def _serialize_board(board: BoardState, kind: AudienceKind) -> Any:
     match kind:
         case AudienceKind.CUSTOMER:
-            return PublicSnapshotSerializer(board).data
+            return serialize_instance(PublicSnapshotSerializer, board)
         case AudienceKind.STAFF:
-            return StaffSnapshotSerializer(board).data
+            return serialize_instance(StaffSnapshotSerializer, board)
         case AudienceKind.STATION:
-            return StationSnapshotSerializer(board).data
+            return serialize_instance(StationSnapshotSerializer, board)
         case AudienceKind.TV:
             panel = TvPanel(board)
             return TvSnapshotSerializer(panel, context={"panel": panel}).data

@@ -2,12 +2,15 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
-from functools import cached_property, lru_cache
+from functools import lru_cache
+from threading import RLock
 from uuid import UUID
 
+from django.db.models import prefetch_related_objects
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.utils.functional import cached_property
 
 from chamae.appointments.models import Appointment
 from chamae.appointments.selectors import list_active_appointments
@@ -17,11 +20,11 @@ from chamae.board.estimates import load_wait_estimates
 from chamae.board.recent_events import RecentEvent, list_recent_events
 from chamae.businesses.availability import Availability, get_business_availability
 from chamae.businesses.models import Business, ServicePoint
-from chamae.businesses.schedule import get_day_key
+from chamae.businesses.schedule import get_day_key, get_last_closed_day_key
 from chamae.businesses.services.catalog import filter_active_items
 from chamae.core.changes import get_change_version
 from chamae.queues.call_order import sort_by_call_order
-from chamae.queues.models import OPEN_STATES, Queue, Ticket, TicketState
+from chamae.queues.models import OPEN_STATES, Queue, Ticket, TicketSource, TicketState
 from chamae.queues.selectors import filter_active_queues, get_queue_availability
 from chamae.queues.services.day_close import expire_business_tickets
 from chamae.queues.wait_estimate.estimator import WaitRange
@@ -90,22 +93,32 @@ def get_board_state(business_id: UUID) -> BoardState:
     """Return the current state. Don't call it in a write: a rollback would leave it cached."""
     # Time changes the state too, so an entry is reused only within one second.
     current_second = int(timezone.now().timestamp())
-    return _load_board_state(business_id, get_change_version(business_id), current_second)
+    version = get_change_version(business_id)
+    with get_board_lock(business_id):
+        return _load_board_state(business_id, version, current_second)
+
+
+@lru_cache(maxsize=1024)
+def get_board_lock(business_id: UUID) -> RLock:
+    """Threads that miss a cache together hold this in turn, so only the first does the work."""
+    return RLock()
 
 
 @lru_cache(maxsize=32)
 def _load_board_state(business_id: UUID, version: int, current_second: int) -> BoardState:
     # `version` was read first, so the rows below are at least as new as it says.
     business = get_object_or_404(Business, id=business_id)
-    if expire_business_tickets(business=business):
+    now = timezone.now()
+    queues = list(filter_active_queues(business))
+    open_tickets = _list_open_tickets(queues)
+    last_closed_day_key = get_last_closed_day_key(business, now)
+    has_leftover_ticket = any(ticket.day_key <= last_closed_day_key for ticket in open_tickets)
+    if has_leftover_ticket and expire_business_tickets(business=business):
         return get_board_state(business_id)
 
-    now = timezone.now()
     availability = get_business_availability(business, now)
-    queues = list(filter_active_queues(business))
     tickets_by_queue_id: dict[UUID, list[Ticket]] = {queue.id: [] for queue in queues}
-    open_tickets = Ticket.objects.filter(queue__in=queues, state__in=OPEN_STATES)
-    for ticket in open_tickets.select_related("service_point", "appointment"):
+    for ticket in open_tickets:
         tickets_by_queue_id[ticket.queue_id].append(ticket)
     for queue in queues:
         queue.business = business
@@ -125,6 +138,15 @@ def _load_board_state(business_id: UUID, version: int, current_second: int) -> B
         return get_board_state(business_id)
     _set_estimates(board)
     return board
+
+
+def _list_open_tickets(queues: list[Queue]) -> list[Ticket]:
+    open_tickets = Ticket.objects.filter(queue__in=queues, state__in=OPEN_STATES)
+    tickets = list(open_tickets.select_related("service_point"))
+    # Few tickets have an appointment, and a join would add its columns to every row.
+    booking_tickets = [ticket for ticket in tickets if ticket.source == TicketSource.BOOKING]
+    prefetch_related_objects(booking_tickets, "appointment")
+    return tickets
 
 
 def _set_estimates(board: BoardState) -> None:

@@ -1,8 +1,9 @@
 """Selects from a board state what the TV shows."""
 
 from dataclasses import dataclass
-from functools import cached_property
 from uuid import UUID
+
+from django.utils.functional import cached_property
 
 from chamae.appointments.models import Appointment
 from chamae.board.recent_events import RecentEvent

@@ -10,7 +10,6 @@ import psycopg
 from django.db import connection
 
 from chamae.core.database import database_outage, get_connection_parameters
-from chamae.core.models import ChangeCounter
 
 logger = logging.getLogger(__name__)
 
@@ -39,8 +38,12 @@ def publish_change(business_id: UUID) -> int:
 
 
 def get_change_version(business_id: UUID) -> int:
-    versions = ChangeCounter.objects.filter(pk=business_id).values_list("version", flat=True)
-    return versions.first() or 0
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT version FROM core_changecounter WHERE business_id = %s", [business_id]
+        )
+        row = cursor.fetchone()
+    return row[0] if row else 0
 
 
 async def listen_for_changes(

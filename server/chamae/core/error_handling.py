@@ -2,7 +2,6 @@ from typing import Any
 
 from django.core.exceptions import ObjectDoesNotExist, RequestDataTooBig, SuspiciousOperation
 from django.db import InterfaceError, OperationalError
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from drf_standardized_errors.formatter import ExceptionFormatter
 from drf_standardized_errors.handler import ExceptionHandler
 from drf_standardized_errors.types import ErrorResponse
@@ -10,6 +9,7 @@ from psycopg.errors import ForeignKeyViolation
 from rest_framework.exceptions import NotFound, ParseError
 
 from chamae.core.errors import RequestTooLargeError, ServiceUnavailableError
+from chamae.core.renderers import camelize_name
 
 
 class ApiExceptionHandler(ExceptionHandler):
@@ -33,5 +33,5 @@ class CamelCaseExceptionFormatter(ExceptionFormatter):
     def format_error_response(self, error_response: ErrorResponse) -> Any:
         for error in error_response.errors:
             if error.attr:
-                error.attr = camelize_re.sub(underscore_to_camel, error.attr)
+                error.attr = camelize_name(error.attr)
         return super().format_error_response(error_response)

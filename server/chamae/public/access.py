@@ -1,10 +1,10 @@
 """Base public views. The URL identifies the business, whose subscription is checked first."""
 
-from functools import cached_property
 from typing import Any
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
+from django.utils.functional import cached_property
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from chamae.core.fields import CentsField, InstantField, SingleLineField
 from chamae.core.payments import PaymentMethod
+from chamae.core.serializers import RowSerializer
 from chamae.registers.models import CashMoveType, EditSubject, PixKeyType, RegisterState
 
 
@@ -13,7 +14,7 @@ class ServiceRecordFieldsSerializer(serializers.Serializer[Any]):
     method = serializers.ChoiceField(PaymentMethod.choices)
 
 
-class EntrySerializer(serializers.Serializer[Any]):
+class EntrySerializer(RowSerializer):
     id = serializers.UUIDField()
     register_id = serializers.UUIDField()
     created_at = serializers.DateTimeField()

@@ -14,6 +14,7 @@ from chamae.businesses.serializers import (
     PublicBusinessSerializer,
     ServicePointSerializer,
 )
+from chamae.core.serializers import RowSerializer
 from chamae.queues.models import TicketSource
 
 
@@ -43,7 +44,7 @@ class BoardQueueSerializer(QueueSummarySerializer):
     )
 
 
-class RecentEventSerializer(serializers.Serializer[Any]):
+class RecentEventSerializer(RowSerializer):
     sequence = serializers.IntegerField()
     type = serializers.ChoiceField(ANNOUNCED_EVENT_TYPES)
     occurred_at = serializers.DateTimeField()

@@ -4,6 +4,7 @@ from rest_framework import serializers
 from rest_framework.fields import SkipField
 
 from chamae.core.fields import InstantField, NameField, PhoneField
+from chamae.core.serializers import RowSerializer
 from chamae.queues.models import PriorityReason, Ticket, TicketSource, TicketState
 
 
@@ -19,13 +20,13 @@ class BookingIdField(serializers.UUIDField):
         return super().get_attribute(instance)
 
 
-class WaitEstimateSerializer(serializers.Serializer[Any]):
+class WaitEstimateSerializer(RowSerializer):
     min_minutes = serializers.IntegerField()
     max_minutes = serializers.IntegerField()
 
 
 # Anybody may read these fields, so none may hold personal data.
-class PublicTicketSerializer(serializers.Serializer[Any]):
+class PublicTicketSerializer(RowSerializer):
     id = serializers.UUIDField()
     code = serializers.CharField()
     state = serializers.ChoiceField(TicketState.choices)

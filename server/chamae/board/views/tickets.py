@@ -19,6 +19,7 @@ from chamae.board.serializers.tickets import (
 from chamae.board.state import get_board_state
 from chamae.businesses.access import ALL_STAFF, StaffView
 from chamae.core.idempotency import idempotent
+from chamae.core.serializers import serialize_instance
 from chamae.core.views import parse_body
 from chamae.queues.models import Ticket, TicketSource
 from chamae.queues.selectors import load_position
@@ -27,7 +28,7 @@ from chamae.queues.services.joining import join_queue
 
 
 def serialize_ticket(ticket: Ticket) -> Any:
-    return TicketSerializer(load_position(ticket)).data
+    return serialize_instance(TicketSerializer, load_position(ticket))
 
 
 def render_ticket(view: StaffView, ticket_id: UUID) -> Any:

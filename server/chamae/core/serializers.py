@@ -1,0 +1,50 @@
+"""Output serialization for the routes that run on every ticket change."""
+
+from collections.abc import Callable
+from functools import cache
+from operator import attrgetter
+from typing import Any
+
+from django.utils.functional import cached_property
+from rest_framework.fields import Field, SkipField
+from rest_framework.serializers import Serializer
+
+AnyField = Field[Any, Any, Any, Any]
+
+
+# For the items of a long list. An item is an object, not a mapping, and no field's `source` is a
+# method. DRF tests for both on every value, which takes longer than converting the value.
+class RowSerializer(Serializer[Any]):
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        row = {}
+        for field_name, get_value, convert_value in self._columns:
+            try:
+                value = get_value(instance)
+            except SkipField:
+                continue
+            row[field_name] = None if value is None else convert_value(value)
+        return row
+
+    @cached_property
+    def _columns(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
+        return [
+            (field_name, _select_getter(field), field.to_representation)
+            for field_name, field in self.fields.items()
+            if not field.write_only
+        ]
+
+
+def serialize_instance(serializer_class: type[Serializer[Any]], instance: Any) -> dict[str, Any]:
+    """Return `serializer_class(instance).data`, without a deep copy of the fields for each call."""
+    return _get_shared_serializer(serializer_class).to_representation(instance)
+
+
+@cache
+def _get_shared_serializer(serializer_class: type[Serializer[Any]]) -> Serializer[Any]:
+    return serializer_class()
+
+
+def _select_getter(field: AnyField) -> Callable[[Any], Any]:
+    if len(field.source_attrs) == 1 and type(field).get_attribute is Field.get_attribute:
+        return attrgetter(field.source_attrs[0])
+    return field.get_attribute
