@@ -1,21 +1,24 @@
+import { memo } from 'react';
+
 import type { Appointment } from '../../api/appointments';
-import type { BoardSnapshot } from '../../api/board';
 import { Row } from '../../components';
-import { describeAppointment, getAppearance, getCustomerName } from './describeAppointment';
+import { getAppearance, getCustomerName } from './describeAppointment';
 
 interface AppointmentRowProps {
   appointment: Appointment;
-  board: BoardSnapshot;
+  details: string;
   onPress?(appointmentId: string): void;
 }
 
-export function AppointmentRow({ appointment, board, onPress }: AppointmentRowProps) {
+function AppointmentRowView({ appointment, details, onPress }: AppointmentRowProps) {
   return (
     <Row
       {...getAppearance(appointment)}
       label={getCustomerName(appointment)}
-      hint={describeAppointment(appointment, board)}
+      hint={details}
       onPress={onPress && (() => onPress(appointment.id))}
     />
   );
 }
+
+export const AppointmentRow = memo(AppointmentRowView);

@@ -28,6 +28,7 @@ import { AgendaSettingsRows } from './AgendaSettingsRows';
 import { AppointmentRow } from './AppointmentRow';
 import { AppointmentSheet } from './AppointmentSheet';
 import { BoardGate } from './BoardGate';
+import { describeAppointment } from './describeAppointment';
 import { useUnblockButton } from './useUnblockButton';
 
 interface BlockedDayCardProps {
@@ -56,7 +57,7 @@ function BlockedDayCard({ blockedDay, board, onOpenAppointment }: BlockedDayCard
         <AppointmentRow
           key={appointment.id}
           appointment={appointment}
-          board={board}
+          details={describeAppointment(appointment, board)}
           onPress={onOpenAppointment}
         />
       ))}

@@ -9,6 +9,7 @@ import { useServerNow } from '../../features/connection';
 import { useThemedStyles, type Theme } from '../../theme';
 import { MINUTE_MS } from '../board/boardModel';
 import type { DayViewProps } from './DayView';
+import { describeAppointment } from './describeAppointment';
 import { AppointmentBlock, LunchBlock } from './TimelineBlocks';
 import { getBlockMinutes, getMinuteHeight, listHourStarts, placeInColumns } from './timelineLayout';
 
@@ -90,7 +91,7 @@ export function DayTimeline(props: DayViewProps & { isBookable: boolean }) {
           <AppointmentBlock
             key={placement.appointment.id}
             {...placement}
-            board={board}
+            details={describeAppointment(placement.appointment, board)}
             top={getOffset(placement.appointment.start)}
             height={getBlockMinutes(placement.appointment) * minuteHeight}
             onPress={onOpenAppointment}

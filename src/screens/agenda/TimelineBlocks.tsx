@@ -1,13 +1,13 @@
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 
 import type { Appointment } from '../../api/appointments';
-import type { BoardSnapshot } from '../../api/board';
 import { Icon, Text, Touchable } from '../../components';
 import { radius, spacing, TONE_ROLES, useTheme } from '../../theme';
-import { describeAppointment, getAppearance, getCustomerName } from './describeAppointment';
+import { getAppearance, getCustomerName } from './describeAppointment';
 import type { Placement } from './timelineLayout';
 
 const BLOCK_GAP = 2;
@@ -52,12 +52,12 @@ export function LunchBlock(frame: BlockFrame) {
 }
 
 interface AppointmentBlockProps extends BlockFrame, Placement<Appointment> {
-  board: BoardSnapshot;
+  details: string;
   onPress(appointmentId: string): void;
 }
 
-export function AppointmentBlock(props: AppointmentBlockProps) {
-  const { appointment, columnIndex, columnCount, board, onPress } = props;
+function AppointmentBlockView(props: AppointmentBlockProps) {
+  const { appointment, columnIndex, columnCount, details, onPress } = props;
   const { colors } = useTheme();
   const { tone, icon } = getAppearance(appointment);
   const { foreground, background } = TONE_ROLES[tone];
@@ -83,7 +83,7 @@ export function AppointmentBlock(props: AppointmentBlockProps) {
             {getCustomerName(appointment)}
           </Text>
           <Text variant="hint" color={foreground} numberOfLines={1} style={styles.details}>
-            {describeAppointment(appointment, board)}
+            {details}
           </Text>
         </View>
         {columnCount === 1 && <Icon icon={icon} color={foreground} />}
@@ -91,6 +91,8 @@ export function AppointmentBlock(props: AppointmentBlockProps) {
     </View>
   );
 }
+
+export const AppointmentBlock = memo(AppointmentBlockView);
 
 const styles = StyleSheet.create({
   lunch: {

@@ -14,6 +14,7 @@ import {
 import { sizes, spacing } from '../../theme';
 import { AppointmentRow } from './AppointmentRow';
 import type { DayViewProps } from './DayView';
+import { describeAppointment } from './describeAppointment';
 
 interface DayHeadingProps {
   day: AgendaDay;
@@ -71,7 +72,11 @@ export function WeekList({
       )}
       renderItem={({ item, index, section }) => (
         <GroupedListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-          <AppointmentRow appointment={item} board={board} onPress={onOpenAppointment} />
+          <AppointmentRow
+            appointment={item}
+            details={describeAppointment(item, board)}
+            onPress={onOpenAppointment}
+          />
         </GroupedListItem>
       )}
     />
