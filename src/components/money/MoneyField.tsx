@@ -13,7 +13,6 @@ export function MoneyField<Values extends FieldValues, Output>(
       placeholder="0,00"
       inputMode="decimal"
       autoComplete="off"
-      selectTextOnFocus
       {...props}
     />
   );

@@ -12,7 +12,8 @@ export const register: Translation<typeof source> = {
     open: 'Expected in the drawer',
     closed: 'Expected at closing',
   },
-  formula: 'Float {{float}} + cash {{cash}} − withdrawals {{withdrawals}} − advances {{advances}}',
+  formula:
+    'Float\u00a0{{float}} + cash\u00a0{{cash}} − withdrawals\u00a0{{withdrawals}} − advances\u00a0{{advances}}',
   takings: 'Takings',
   counted: 'Counted',
   difference: {

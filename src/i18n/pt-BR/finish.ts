@@ -2,8 +2,11 @@ export const finish = {
   title: 'Finalizar atendimento',
   subtitle: '{{name}} · {{minuteCount}} min · {{servicePointName}}',
   services: 'Serviços',
-  noServices:
-    'Ainda não há serviços com preço. Quem é dono do negócio cadastra em Filas e serviços.',
+  noServices: {
+    ownerMessage: 'Cadastre seus serviços e preços para lançar pagamentos no caixa.',
+    attendantMessage: 'Ainda não há serviços cadastrados. Peça a quem é dono do negócio.',
+    action: 'Cadastrar serviços',
+  },
   payment: 'Pagamento',
   split: 'Dividir',
   undoSplit: 'Não dividir',
@@ -16,6 +19,8 @@ export const finish = {
   pixTitle: 'Pagar com PIX',
   submit: 'Finalizar',
   submitPaid: 'Recebi, finalizar',
+  skipCharge: 'Não cobrar',
+  noChargeMessage: 'O atendimento termina sem nenhum lançamento no caixa.',
   submitWithoutCharge: 'Finalizar sem cobrar',
   openFirst: 'Abra o caixa de hoje',
   openAndGoOn: 'Abrir caixa e continuar',

@@ -9,7 +9,8 @@ export const register = {
     open: 'Deve ter na gaveta',
     closed: 'Devia ter na gaveta',
   },
-  formula: 'Troco {{float}} + dinheiro {{cash}} − sangria {{withdrawals}} − vale {{advances}}',
+  formula:
+    'Troco\u00a0{{float}} + dinheiro\u00a0{{cash}} − sangria\u00a0{{withdrawals}} − vale\u00a0{{advances}}',
   takings: 'Entrou no caixa',
   counted: 'Contado',
   difference: {

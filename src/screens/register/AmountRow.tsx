@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../common/money';
 import { Badge, IconTile, Text, Touchable, type IconComponent } from '../../components';
 import { GroupedListItem, type GroupPosition } from '../../components/GroupedListItem';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing, type Tone } from '../../theme';
 
 interface AmountRowProps extends GroupPosition {
@@ -20,6 +21,12 @@ interface AmountRowProps extends GroupPosition {
 
 function AmountRowView(props: AmountRowProps) {
   const { id, icon, tone, title, details, badge, amountCents, isFirst, isLast, onPress } = props;
+  const isNarrow = useIsNarrowScreen();
+  const amount = (
+    <Text variant="row" color={amountCents < 0 ? 'danger' : 'text'}>
+      {formatMoney(amountCents)}
+    </Text>
+  );
   return (
     <GroupedListItem isFirst={isFirst} isLast={isLast}>
       <Touchable style={styles.row} onPress={() => onPress(id)}>
@@ -34,10 +41,9 @@ function AmountRowView(props: AmountRowProps) {
           <Text variant="hint" color="textSecondary">
             {details}
           </Text>
+          {isNarrow && amount}
         </View>
-        <Text variant="row" color={amountCents < 0 ? 'danger' : 'text'}>
-          {formatMoney(amountCents)}
-        </Text>
+        {!isNarrow && amount}
       </Touchable>
     </GroupedListItem>
   );

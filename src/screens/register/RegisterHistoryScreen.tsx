@@ -17,6 +17,7 @@ import {
   Screen,
   screenStyles,
 } from '../../components';
+import { useDayKey } from '../../hooks/useDayKey';
 import { getCurrentLanguage } from '../../i18n';
 import { AmountRow } from './AmountRow';
 import { describeDifference } from './describeRegister';
@@ -32,6 +33,7 @@ function describeSummary({ differenceCents }: RegisterSummary, t: TFunction) {
 export function RegisterHistoryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const currentYear = useDayKey().slice(0, 4);
   const historyQuery = useGetRegisterHistoryInfiniteQuery();
   const { hasNextPage, isFetching, isError, fetchNextPage, refetch } = historyQuery;
   const registers = historyQuery.currentData?.pages.flatMap((page) => page.results) ?? [];
@@ -81,7 +83,13 @@ export function RegisterHistoryScreen() {
           <AmountRow
             {...describeSummary(item, t)}
             id={item.id}
-            title={capitalize(formatIsoDate(item.dayKey, getCurrentLanguage(), 'shortWithYear'))}
+            title={capitalize(
+              formatIsoDate(
+                item.dayKey,
+                getCurrentLanguage(),
+                item.dayKey.startsWith(currentYear) ? 'short' : 'shortWithYear',
+              ),
+            )}
             badge={item.edited ? t('register.badges.edited') : undefined}
             amountCents={item.takingsCents}
             isFirst={index === 0}

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '../../../../common/money';
@@ -8,7 +7,7 @@ import { setFormErrors } from '../../../api/formErrors';
 import { useGetRegisterStatusQuery, type ServiceRecordFields } from '../../../api/register';
 import { useGetServicesQuery } from '../../../api/services';
 import { getTicketReference, transitionTicketWrite, type Ticket } from '../../../api/tickets';
-import { Button, QueryState, Sheet } from '../../../components';
+import { Button, QueryState, Sheet, Text } from '../../../components';
 import { useIsOffline, useServerNow } from '../../../features/connection';
 import { useOutboxWrite } from '../../../features/outbox';
 import { showSavedToast } from '../../../features/outbox/showSavedToast';
@@ -19,6 +18,7 @@ import { countWholeMinutes, getStateStartTime } from '../../board/boardModel';
 import { TicketCode } from '../../board/TicketCode';
 import { OpeningFloatField, useOpenRegisterForm } from '../OpenRegisterSheet';
 import { PixCharge } from '../pix/PixCharge';
+import { NoServicesNotice } from './NoServicesNotice';
 import { buildServiceRecords } from './payment';
 import { PaymentSection } from './PaymentSection';
 import { ServiceSection } from './ServiceSection';
@@ -32,7 +32,7 @@ interface Step {
   error?: string;
 }
 
-/** One sheet with three steps: the float while no register is open, the payment, the PIX code. */
+/** The float while no register is open, then the payment and its PIX code, as steps of one sheet. */
 export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): void }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
@@ -48,7 +48,7 @@ export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): vo
   const opening = useOpenRegisterForm(statusQuery.refetch);
   const form = usePaymentForm(services, ticket.bookedServiceId);
   const { errors, isSubmitting } = form.formState;
-  const selectedServices = useWatch({ control: form.control, name: 'services' });
+  const [isFreeOfCharge, setIsFreeOfCharge] = useState(false);
   const [pixAmountCents, setPixAmountCents] = useState<number | null>(null);
   const { isBusy, runGuarded } = useGuardedAction();
 
@@ -83,11 +83,32 @@ export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): vo
     );
   }
 
+  function renderBackButton(onPress: () => void) {
+    return <Button variant="secondary" label={t('common.back')} onPress={onPress} />;
+  }
+
   function buildStep(): Step {
     const title = t('finish.title');
     if (!status || !services) {
       const query = status ? servicesQuery : statusQuery;
       return { title, content: <QueryState<unknown> query={query}>{() => null}</QueryState> };
+    }
+    if (services.length === 0 || isFreeOfCharge) {
+      return {
+        title,
+        content: isFreeOfCharge ? (
+          <Text color="textSecondary">{t('finish.noChargeMessage')}</Text>
+        ) : (
+          <NoServicesNotice />
+        ),
+        error: errors.root?.message,
+        footer: (
+          <>
+            {renderMainButton(t('finish.submitWithoutCharge'), isBusy, finishWithoutCharge)}
+            {isFreeOfCharge && renderBackButton(() => setIsFreeOfCharge(false))}
+          </>
+        ),
+      };
     }
     if (!status.isOpen) {
       const { formState } = opening.form;
@@ -106,46 +127,34 @@ export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): vo
         footer: (
           <>
             {renderMainButton(t('finish.submitPaid'), isSubmitting, submitPayment)}
-            <Button
-              variant="secondary"
-              label={t('common.back')}
-              onPress={() => setPixAmountCents(null)}
-            />
+            {renderBackButton(() => setPixAmountCents(null))}
           </>
         ),
       };
     }
-    const hasServices = services.length > 0;
     return {
       title,
       content: (
         <>
-          <ServiceSection form={form} services={services} />
-          {hasServices && <PaymentSection form={form} />}
+          <ServiceSection
+            form={form}
+            services={services}
+            onSkipCharge={() => setIsFreeOfCharge(true)}
+          />
+          <PaymentSection form={form} />
         </>
       ),
       error: (errors.root ?? errors.services ?? errors.methods)?.message,
-      footer: hasServices ? (
+      footer: (
         <>
           <TotalRow form={form} onShowPixCode={showPixCode} />
           {renderMainButton(t('finish.submit'), isSubmitting, submitPayment)}
-          {selectedServices.length === 0 && (
-            <Button
-              variant="link"
-              label={t('finish.submitWithoutCharge')}
-              isDisabled={isOffline}
-              isLoading={isBusy}
-              onPress={finishWithoutCharge}
-            />
-          )}
         </>
-      ) : (
-        renderMainButton(t('finish.submitWithoutCharge'), isBusy, finishWithoutCharge)
       ),
     };
   }
 
-  // A sheet would cover the PIX key screen. The forms stay mounted, so the payment is kept.
+  // The sheet would cover a screen opened from it. The forms stay mounted and keep the payment.
   if (!isFocused) {
     return null;
   }

@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMoney, parseAmount, sumCents } from '../../../../common/money';
-import { Button, SectionLabel, Text } from '../../../components';
-import { MoneyField, PaymentMethodTiles } from '../../../components/money';
+import { Text } from '../../../components';
+import {
+  MoneyField,
+  PAYMENT_METHODS,
+  PaymentMethodTiles,
+  type PaymentMethod,
+} from '../../../components/money';
 import { spacing } from '../../../theme';
+import { SectionHeader } from './SectionHeader';
 import { toggleItem, type PaymentForm } from './usePaymentForm';
 
 export function PaymentSection({ form: { control } }: { form: PaymentForm }) {
@@ -23,6 +29,12 @@ export function PaymentSection({ form: { control } }: { form: PaymentForm }) {
   const partAmounts = partMethods.map((method) => parseAmount(parts[method]).cents ?? 0);
   const remainingCents = (parseAmount(total).cents ?? 0) - sumCents(partAmounts);
 
+  function selectMethod(method: PaymentMethod): void {
+    const selectedMethods = isSplit ? toggleItem(methods, method) : [method];
+    // In tile order, so that cash is typed and a card takes the remainder.
+    setMethods(PAYMENT_METHODS.filter((other) => selectedMethods.includes(other)));
+  }
+
   function toggleSplit(): void {
     setMethods(methods.slice(0, 1));
     setIsSplit(!isSplit);
@@ -30,23 +42,17 @@ export function PaymentSection({ form: { control } }: { form: PaymentForm }) {
 
   return (
     <View>
-      <SectionLabel
+      <SectionHeader
         label={t('finish.payment')}
-        trailing={
-          <Button
-            variant="link"
-            label={t(isSplit ? 'finish.undoSplit' : 'finish.split')}
-            style={styles.splitButton}
-            onPress={toggleSplit}
-          />
-        }
+        actionLabel={t(isSplit ? 'finish.undoSplit' : 'finish.split')}
+        onPress={toggleSplit}
       />
       <View style={styles.fields}>
         <PaymentMethodTiles
           label={t('money.paymentMethod')}
           role={isSplit ? 'checkbox' : 'radio'}
           selectedMethods={methods}
-          onPress={(method) => setMethods(isSplit ? toggleItem(methods, method) : [method])}
+          onPress={selectMethod}
         />
         {isSplit && partMethods.length === 0 && (
           <Text color="textSecondary">{t('finish.splitHint')}</Text>
@@ -73,6 +79,5 @@ export function PaymentSection({ form: { control } }: { form: PaymentForm }) {
 }
 
 const styles = StyleSheet.create({
-  splitButton: { marginRight: -spacing.md },
   fields: { gap: spacing.md },
 });

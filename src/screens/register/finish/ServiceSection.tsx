@@ -1,18 +1,24 @@
-import Tags from 'lucide-react-native/icons/tags';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMoney } from '../../../../common/money';
 import type { Service } from '../../../api/services';
-import { Notice, OptionRow, Pill, SectionLabel } from '../../../components';
+import { OptionRow, Pill } from '../../../components';
 import { spacing } from '../../../theme';
+import { SectionHeader } from './SectionHeader';
 import { selectServices, toggleItem, type PaymentForm } from './usePaymentForm';
 
 /** More rows than this would push the payment methods out of view, so pills replace them. */
 const MAX_ROW_COUNT = 5;
 
-export function ServiceSection({ form, services }: { form: PaymentForm; services: Service[] }) {
+interface ServiceSectionProps {
+  form: PaymentForm;
+  services: Service[];
+  onSkipCharge(): void;
+}
+
+export function ServiceSection({ form, services, onSkipCharge }: ServiceSectionProps) {
   const { t } = useTranslation();
   const selectedIds = useWatch({ control: form.control, name: 'services' }).map(({ id }) => id);
   const isCompact = services.length > MAX_ROW_COUNT;
@@ -25,12 +31,13 @@ export function ServiceSection({ form, services }: { form: PaymentForm; services
     );
   }
 
-  if (services.length === 0) {
-    return <Notice tone="info" icon={Tags} message={t('finish.noServices')} />;
-  }
   return (
-    <View style={styles.rows}>
-      <SectionLabel label={t('finish.services')} />
+    <View>
+      <SectionHeader
+        label={t('finish.services')}
+        actionLabel={t('finish.skipCharge')}
+        onPress={onSkipCharge}
+      />
       <View style={isCompact ? styles.pills : styles.rows}>
         {services.map(({ id, name, priceCents }) => {
           const props = {

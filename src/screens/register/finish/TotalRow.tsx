@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMoney, parseAmount } from '../../../../common/money';
-import { Button, Icon, Text, Touchable } from '../../../components';
+import { Button, Icon, IconButton, Text, Touchable } from '../../../components';
 import { MoneyField } from '../../../components/money';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { spacing } from '../../../theme';
 import type { PaymentForm } from './usePaymentForm';
 
@@ -20,13 +21,20 @@ export function TotalRow({ form: { control }, onShowPixCode }: TotalRowProps) {
   const { t } = useTranslation();
   const [total, methods] = useWatch({ control, name: ['total', 'methods'] });
   const [isEditing, setIsEditing] = useState(false);
+  const PixButton = useIsNarrowScreen() ? IconButton : Button;
   const totalCents = parseAmount(total).cents;
 
   return (
     <View style={styles.row}>
       {isEditing || totalCents === undefined ? (
         <View style={styles.field}>
-          <MoneyField control={control} name="total" label={t('finish.total')} autoFocus />
+          <MoneyField
+            control={control}
+            name="total"
+            label={t('finish.total')}
+            autoFocus
+            selectTextOnFocus
+          />
         </View>
       ) : (
         <Touchable
@@ -43,7 +51,8 @@ export function TotalRow({ form: { control }, onShowPixCode }: TotalRowProps) {
         </Touchable>
       )}
       {methods.includes('pix') && (
-        <Button
+        <PixButton
+          size="regular"
           variant="secondary"
           icon={QrCode}
           label={t('finish.showPixCode')}

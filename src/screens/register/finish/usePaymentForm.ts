@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { formatAmount } from '../../../../common/money';
@@ -32,19 +32,19 @@ export function selectServices(form: PaymentForm, services: PricedService[]): vo
   form.setValue('total', formatAmount(sumPrices(services)), options);
 }
 
-/** Once `services` have loaded, selects the booked one, or the only one. */
+/** Selects the booked service or the only one, and follows a refetch that changes the prices. */
 export function usePaymentForm(
   services: Service[] | undefined,
   bookedServiceId: string | null | undefined,
 ): PaymentForm {
   const form = useForm({ resolver: zodResolver(paymentFormSchema), defaultValues: EMPTY_VALUES });
-  const hasPreselectedRef = useRef(false);
 
   useEffect(() => {
-    if (services && !hasPreselectedRef.current) {
-      hasPreselectedRef.current = true;
-      const bookedServices = services.filter(({ id }) => id === bookedServiceId);
-      selectServices(form, services.length === 1 ? services : bookedServices);
+    if (services) {
+      const selectedIds = form.getValues('services').map(({ id }) => id);
+      const serviceIds = selectedIds.length > 0 ? selectedIds : [bookedServiceId];
+      const selectedServices = services.filter(({ id }) => serviceIds.includes(id));
+      selectServices(form, services.length === 1 ? services : selectedServices);
     }
   }, [form, services, bookedServiceId]);
 
