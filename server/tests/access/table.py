@@ -22,4 +22,4 @@ def build_request(rule, shop):
     """Arrange the rule's data and return its method, path and body."""
     parameters = rule.arrange(shop)
     path = f"{rule.route.format(**parameters)}?{urlencode(parameters.get('query', {}))}"
-    return rule.method, path, parameters.get("body")
+    return rule.method, path, None if rule.method == "GET" else parameters.get("body")
