@@ -3,7 +3,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useGetAgendaQuery } from '../../api/appointments';
 import type { BoardSnapshot } from '../../api/board';
@@ -95,11 +95,11 @@ function Agenda({ board }: { board: BoardSnapshot }) {
     >
       <WeekBar date={date} today={board.dayKey} onSelectDate={selectDate} />
       {!days && (
-        <View style={screenStyles.content}>
+        <ScrollView contentContainerStyle={screenStyles.content}>
           <QueryState query={agendaQuery} skeleton={SKELETON}>
             {() => null}
           </QueryState>
-        </View>
+        </ScrollView>
       )}
       {view === 'day' && day && <DayView key={date} day={day} {...listProps} />}
       {view === 'week' && days && <WeekList days={days} onSelectDate={showDay} {...listProps} />}
