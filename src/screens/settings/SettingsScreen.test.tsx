@@ -11,7 +11,6 @@ import {
   startFakeServer,
 } from '../../../dev/jest/renderApp';
 import {
-  addSettingsRoute,
   listRequestBodies,
   openDrawerItem,
   pressControl,
@@ -20,7 +19,6 @@ import {
 
 async function openSettings({ isAttendant = false, hasUnsentTicket = false, adapters = {} } = {}) {
   const { server, owner, business } = startFakeServer();
-  addSettingsRoute(server);
   const account = isAttendant ? server.createAccount('Bruna', business) : owner;
   const appAdapters = await renderSignedInApp(account, adapters);
   if (hasUnsentTicket) {

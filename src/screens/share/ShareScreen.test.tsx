@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, renderSignedInApp, startFakeServer } from '../../../dev/jest/renderApp';
-import { changeSettings } from '../../../dev/jest/settingsSteps';
 
 async function openShare(settings = {}) {
   const { server, owner, business } = startFakeServer();
-  changeSettings(business, settings);
+  business.updateSettings(settings);
   const adapters = await renderSignedInApp(owner);
   await pressButton("Show the queue's QR");
   return { server, ...adapters };

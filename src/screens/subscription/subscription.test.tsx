@@ -8,7 +8,7 @@ import {
   renderSignedInApp,
   startFakeServer,
 } from '../../../dev/jest/renderApp';
-import { changeSettings, listRequestBodies, openDrawerItem } from '../../../dev/jest/settingsSteps';
+import { listRequestBodies, openDrawerItem } from '../../../dev/jest/settingsSteps';
 import { billing as releaseBilling } from '../../adapters/native/billing';
 
 const REPORT_ROUTE = 'POST /subscription';
@@ -21,10 +21,10 @@ async function startApp({
 } = {}) {
   const { server, owner, business } = startFakeServer();
   const status = trialEndsAt === PAST_TRIAL_END ? 'expired' : 'trial';
-  changeSettings(business, { subscription: { status, trialEndsAt, expiresAt: null } });
+  business.updateSettings({ subscription: { status, trialEndsAt, expiresAt: null } });
   server.setRoute(REPORT_ROUTE, ({ body }) => ({
     status: 200,
-    body: changeSettings(business, { subscription: { trialEndsAt, ...body } }).subscription,
+    body: business.updateSettings({ subscription: { trialEndsAt, ...body } }).subscription,
   }));
   const account = isAttendant ? server.createAccount('Bruna', business) : owner;
   await renderSignedInApp(account, { billing: createBilling() });
