@@ -19,7 +19,12 @@ import { displayModeSlice } from '../features/displayMode/displayModeSlice';
 import { outboxSlice } from '../features/outbox/outboxSlice';
 import { listenForReplay } from '../features/outbox/replay';
 import { preferencesSlice } from '../features/preferences';
-import { buildPersistOptions, CACHE_STORAGE_KEY, cacheTransform } from './persistence';
+import {
+  buildPersistOptions,
+  CACHE_STORAGE_KEY,
+  cacheTransform,
+  protectUnreadData,
+} from './persistence';
 import type { ThunkExtra } from './thunkExtra';
 
 const CACHE_WRITE_INTERVAL_MS = 1_000;
@@ -43,7 +48,7 @@ function createRootReducer(secureStorage: SecureStorage, onOutboxWriteFailure: (
     outbox: persistReducer(
       {
         ...buildPersistOptions('outbox'),
-        storage: AsyncStorage,
+        storage: protectUnreadData(AsyncStorage),
         blacklist: ['submittingIds'],
         writeFailHandler: onOutboxWriteFailure,
       },

@@ -1,4 +1,4 @@
-import { selectStoredCache } from './persistence';
+import { protectUnreadData, selectStoredCache } from './persistence';
 
 function listStoredKeys(entries) {
   const queries = Object.fromEntries(entries.map((entry) => [entry.endpointName, entry]));
@@ -28,4 +28,15 @@ test('the stored cache omits a result that exceeds its size limit', () => {
   ]);
 
   expect(storedKeys).toEqual(['small']);
+});
+
+test('a value that could not be read is not overwritten', async () => {
+  const setItem = jest.fn();
+  const getItem = jest.fn().mockRejectedValue(new Error('disk I/O error'));
+  const storage = protectUnreadData({ getItem, setItem, removeItem: jest.fn() });
+  await expect(storage.getItem('outbox')).rejects.toThrow('disk I/O error');
+
+  await expect(storage.setItem('outbox', '{}')).rejects.toThrow('Refusing to overwrite "outbox"');
+
+  expect(setItem).not.toHaveBeenCalled();
 });

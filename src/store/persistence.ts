@@ -1,5 +1,10 @@
 import { QueryStatus, type CombinedState } from '@reduxjs/toolkit/query/react';
-import { createMigrate, createTransform, type MigrationManifest } from 'redux-persist';
+import {
+  createMigrate,
+  createTransform,
+  type MigrationManifest,
+  type Storage,
+} from 'redux-persist';
 
 export const CACHE_STORAGE_KEY = 'cache';
 
@@ -20,6 +25,31 @@ export function buildPersistOptions(key: string, migrations: MigrationManifest =
     migrate: createMigrate(migrations),
     // By default a read that takes over 5 s counts as empty, and the stored state is overwritten.
     timeout: 0,
+  };
+}
+
+/**
+ * redux-persist treats a failed read as empty state and then overwrites the stored value. This
+ * wrapper refuses writes after a failed read, so the value survives until the next launch.
+ */
+export function protectUnreadData(storage: Storage): Storage {
+  let hasReadFailed = false;
+  return {
+    async getItem(key: string) {
+      try {
+        return await storage.getItem(key);
+      } catch (error) {
+        hasReadFailed = true;
+        throw error;
+      }
+    },
+    async setItem(key: string, value: string) {
+      if (hasReadFailed) {
+        throw new Error(`Refusing to overwrite "${key}", which could not be read.`);
+      }
+      await storage.setItem(key, value);
+    },
+    removeItem: (key: string) => storage.removeItem(key),
   };
 }
 
