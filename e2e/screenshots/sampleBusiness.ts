@@ -5,15 +5,15 @@ import {
   addTicket,
   anonymousApi,
   callNextTicket,
-  createAttendant,
   createQueue,
   createService,
   createServicePoint,
   joinQueue,
+  signUp,
   TIME_ZONE,
   type Owner,
 } from '../support';
-import type { SampleNames } from './sampleData';
+import { createShortEmail, type SampleNames } from './sampleData';
 
 export const ALL_MODULES = { agenda: true, register: true, expenses: true };
 
@@ -36,7 +36,9 @@ async function addCatalog(owner: Owner, names: SampleNames) {
   const services: Service[] = [];
   for (const [index, priceCents] of [4000, 3000, 6500].entries()) {
     const name = names.services[index]!;
-    services.push(await createService(owner, { name, priceCents, durationMin: 45 }));
+    services.push(
+      await createService(owner, { name, priceCents, durationMin: [15, 15, 30][index]! }),
+    );
   }
   return services;
 }
@@ -93,8 +95,9 @@ async function addBookings(owner: Owner, names: SampleNames, services: Service[]
         queueId: owner.queue.id,
         serviceId: services[index]!.id,
         start: getLocalTime()
-          .set({ hour: 14 + index })
+          .set({ hour: 14 })
           .startOf('hour')
+          .plus({ minutes: index * 30 })
           .toISO(),
       }),
     );
@@ -109,7 +112,7 @@ async function addCustomers(owner: Owner, names: SampleNames) {
   const [calledName, ...waitingNames] = names.customers;
   const calledTicket = await joinQueue(owner.queue, { name: calledName!, phone: '11912345678' });
   await callNextTicket(owner);
-  for (const [index, name] of waitingNames.slice(0, -2).entries()) {
+  for (const [index, name] of waitingNames.slice(0, 2).entries()) {
     const joinedAt = getLocalTime().minus({ minutes: 22 - index * 7 });
     await addTicket(owner, { name, joinedAt: joinedAt.toISO()! });
   }
@@ -118,8 +121,8 @@ async function addCustomers(owner: Owner, names: SampleNames) {
     priority: true,
     priorityReason: 'elderly',
   });
-  const waitingTicket = await joinQueue(owner.queue, { name: waitingNames.at(-2)! });
-  await joinQueue(owner.queue, { name: waitingNames.at(-1)! });
+  const waitingTicket = await joinQueue(owner.queue, { name: waitingNames[2]! });
+  await joinQueue(owner.queue, { name: waitingNames[3]! });
   return { calledTicket, nearTicket, waitingTicket };
 }
 
@@ -131,9 +134,10 @@ export async function fillBusiness(owner: Owner, names: SampleNames) {
     openingHours: OPENING_HOURS,
   });
   const services = await addCatalog(owner, names);
-  await createServicePoint(owner, names.servicePoints[1]!);
-  await createAttendant(owner, names.attendant);
-  await addRegister(owner, names, services);
+  const servicePoint = await createServicePoint(owner, names.servicePoints[1]!);
+  const { inviteCode } = await owner.api.post<Schemas['Invite']>('/invites');
+  await signUp({ displayName: names.attendant, email: createShortEmail('equipe'), inviteCode });
+  await addRegister({ ...owner, servicePoint }, names, services);
   await addExpenses(owner, names);
   const appointmentUrl = await addBookings(owner, names, services);
   const { calledTicket, nearTicket, waitingTicket } = await addCustomers(owner, names);

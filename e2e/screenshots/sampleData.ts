@@ -1,3 +1,10 @@
+import { randomInt } from 'node:crypto';
+
+/** Short enough for a picture, and unlikely to exist in a reused database. */
+export function createShortEmail(name: string): string {
+  return `${name}${randomInt(1000, 10_000)}@example.com`;
+}
+
 /** Plausible names, for the pictures that users see. */
 export const TIDY_NAMES = {
   business: 'Barbearia do Zé',
@@ -6,10 +13,10 @@ export const TIDY_NAMES = {
   services: ['Corte', 'Barba', 'Corte e barba'],
   attendant: 'Bruna',
   display: 'TV da recepção',
-  customers: ['Ana Souza', 'Rafael Lima', 'Camila Reis', 'Paulo Nunes', 'Júlia Prado', 'Davi Melo'],
+  customers: ['Ana Souza', 'Rafael Lima', 'Camila Reis', 'Paulo Nunes', 'Júlia Prado'],
   bookedCustomers: ['Tiago Alves', 'Marina Costa', 'Renato Dias'],
   priorityCustomer: 'Lúcia Ramos',
-  expenses: ['Aluguel', 'Produtos', 'Cadeira nova'],
+  expenses: ['Internet', 'Lâminas', 'Secador novo'],
   note: 'Depósito',
 };
 
@@ -28,7 +35,6 @@ export const LONG_NAMES: SampleNames = {
     'Wellington Aparecido dos Santos Júnior',
     'Ana',
     'Maria Eduarda Figueiredo Bittencourt',
-    'João Pedro',
     'Washington Luís Cavalcanti de Andrade',
   ],
   bookedCustomers: [

@@ -34,8 +34,9 @@ export async function signUp(fields: Partial<Schemas['SignUpRequest']> = {}): Pr
 /** Creates "Barbearia do Zé" with the queue "Corte". `settings` override the business's fields. */
 export async function createOwner(
   settings: Schemas['PatchedBusinessUpdateRequest'] = {},
+  signUpFields: Partial<Schemas['SignUpRequest']> = {},
 ): Promise<Owner> {
-  const account = await signUp();
+  const account = await signUp(signUpFields);
   const { api } = account;
   const queue = await api.post<Schemas['Queue']>('/queues', { name: 'Corte' });
   const business = await api.patch<Schemas['Business']>('/business', {
