@@ -51,7 +51,8 @@ const replayEntry =
       dispatch(entryRemoved(entry.id));
       return true;
     }
-    const hasServerFailed = isServerFailure(error.status);
+    // A 503 is an outage or a restart, which says nothing about this entry.
+    const hasServerFailed = isServerFailure(error.status) && error.status !== 503;
     const isExhausted = hasServerFailed && entry.serverFailureCount >= MAX_SERVER_FAILURE_RETRIES;
     if (isExhausted || !isRetryable(error)) {
       dispatch(entryFailed({ id: entry.id, error }));
