@@ -14,11 +14,11 @@ from kombu.utils.json import dumps
 
 
 class AtomicChannel(filesystem.Channel):
-    def _put(self, queue: str, message: Any, **kwargs: Any) -> None:
+    def _put(self, queue: str, payload: dict[str, Any], **kwargs: Any) -> None:
         # The worker takes files named `<sort key>.<queue>.msg`, in name order.
         message_path = Path(self.data_folder_out, f"{time.time_ns()}_{uuid.uuid4()}.{queue}.msg")
         partial_path = message_path.with_suffix(".partial")
-        partial_path.write_text(dumps(message))
+        partial_path.write_text(dumps(payload))
         partial_path.rename(message_path)
 
 
