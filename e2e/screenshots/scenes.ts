@@ -27,13 +27,16 @@ export const MAIN_STATES = {
 const OFFLINE_TEXT = /offline|sem conexão|reconectando/i;
 const FAILURE_TEXT = /tentar de novo|não foi possível|sem conexão|deu errado/i;
 
-/** Holds the requests that match `url`. The returned function fails them, and all later ones. */
-async function holdRequests(page: Page, url: RegExp): Promise<() => void> {
+/** Holds the requests that match `url`. `failRequests` fails them, and all later ones. */
+async function holdRequests(page: Page, url: RegExp) {
+  let reportRequest = () => {};
+  const firstRequest = new Promise<void>((resolve) => (reportRequest = resolve));
   let failRequests = () => {};
   const failure = new Promise<void>((resolve) => (failRequests = resolve));
   await page.route(
     ({ pathname }) => pathname.startsWith('/api/') && url.test(pathname),
     async (route) => {
+      reportRequest();
       await failure;
       await route.fulfill({
         status: 500,
@@ -41,7 +44,7 @@ async function holdRequests(page: Page, url: RegExp): Promise<() => void> {
       });
     },
   );
-  return failRequests;
+  return { firstRequest, failRequests };
 }
 
 function defineScene(area: string, name: string, scene: Scene): void {
@@ -72,12 +75,10 @@ function defineScene(area: string, name: string, scene: Scene): void {
   if (dataUrl) {
     test(`${name}: loading and failed`, async ({ openPage }) => {
       const page = await openPage('about:blank', getOptions(samples[0] ?? 'filled'));
-      const failRequests = await holdRequests(page, dataUrl);
-      const request = page.waitForRequest((candidate) =>
-        dataUrl.test(new URL(candidate.url()).pathname),
-      );
+      const { firstRequest, failRequests } = await holdRequests(page, dataUrl);
       await page.goto(getUrl(samples[0] ?? 'filled'));
-      await Promise.all([runSteps(page, steps), request]);
+      await runSteps(page, steps);
+      await firstRequest;
       await captureState(page, 'loading');
       failRequests();
       await runSteps(page, [waitForText(FAILURE_TEXT)]);

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -15,6 +16,7 @@ import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { DisplaysScreen } from '../screens/display/DisplaysScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
 import { CatalogScreen } from '../screens/queues/CatalogScreen';
 import { RegisterScreen } from '../screens/register/RegisterScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -96,6 +98,13 @@ export const DRAWER_ITEMS: readonly DrawerItem[] = [
     component: SettingsScreen,
     labelKey: 'settings.title',
     icon: Settings,
+    roles: ALL_ROLES,
+  },
+  {
+    name: 'Help',
+    component: HelpScreen,
+    labelKey: 'help.title',
+    icon: CircleQuestionMark,
     roles: ALL_ROLES,
   },
 ];

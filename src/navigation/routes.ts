@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Appointment } from '../api/appointments';
 import type { Expense } from '../api/expenses';
 import type { Ticket } from '../api/tickets';
+import type { TopicId } from '../screens/help/topics';
 
 /** The areas of the drawer. Each has a row in `DRAWER_ITEMS`. */
 export type DrawerParamList = {
@@ -16,6 +17,7 @@ export type DrawerParamList = {
   Share: { queueId: string } | undefined;
   Catalog: undefined;
   Settings: undefined;
+  Help: undefined;
 };
 
 /** The screens that open above the drawer. Each has a row in `STACK_SCREENS`. */
@@ -37,6 +39,7 @@ export type MemberStackParamList = {
   Team: undefined;
   Subscription: undefined;
   ChangePassword: undefined;
+  HelpTopic: { topicId: TopicId };
 };
 
 export type RootStackParamList = MemberStackParamList & {

@@ -8,6 +8,7 @@ import { AddTicketScreen } from '../screens/board/AddTicketScreen';
 import { EditTicketScreen } from '../screens/board/EditTicketScreen';
 import { AddExpenseScreen } from '../screens/expenses/AddExpenseScreen';
 import { EditExpenseScreen } from '../screens/expenses/EditExpenseScreen';
+import { HelpTopicScreen } from '../screens/help/HelpTopicScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { PastRegisterScreen } from '../screens/register/PastRegisterScreen';
 import { PixAccountScreen } from '../screens/register/pix/PixAccountScreen';
@@ -51,4 +52,5 @@ export const STACK_SCREENS: readonly StackScreen[] = [
   { name: 'Team', component: TeamScreen, roles: OWNER_ONLY },
   { name: 'Subscription', component: SubscriptionScreen, roles: OWNER_ONLY },
   { name: 'ChangePassword', component: ChangePasswordScreen, roles: ALL_ROLES },
+  { name: 'HelpTopic', component: HelpTopicScreen, roles: ALL_ROLES },
 ];

@@ -11,6 +11,9 @@ export interface Preferences {
   isJoinerNameSpoken: boolean;
   servicePointId: string | null;
   queueId: string | null;
+  /** The setup checklist's state, by business, because another account may sign in here. */
+  printedPosterBusinessId: string | null;
+  dismissedChecklistBusinessId: string | null;
 }
 
 const initialState: Preferences = {
@@ -20,6 +23,8 @@ const initialState: Preferences = {
   isJoinerNameSpoken: true,
   servicePointId: null,
   queueId: null,
+  printedPosterBusinessId: null,
+  dismissedChecklistBusinessId: null,
 };
 
 export const preferencesSlice = createSlice({

@@ -9,6 +9,7 @@ export { display } from './display';
 export { errors } from './errors';
 export { expenses } from './expenses';
 export { finish } from './finish';
+export { help } from './help';
 export { hours } from './hours';
 export { money } from './money';
 export { navigation } from './navigation';

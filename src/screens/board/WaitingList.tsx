@@ -12,6 +12,7 @@ import { EmptyState, PullToRefresh, screenStyles, SectionLabel, Text } from '../
 import { useServerNow } from '../../features/connection';
 import { usePendingEntries } from '../../features/outbox';
 import { spacing } from '../../theme';
+import { SetupChecklist } from '../help/SetupChecklist';
 import { getWaitingGroup, getWaitingTickets } from './boardModel';
 import { PendingTicketRow, TicketRow } from './TicketRow';
 
@@ -84,6 +85,7 @@ export function WaitingList({ queue, header, onOpenMenu, onRefresh }: WaitingLis
           }}
         />
       }
+      ListFooterComponent={sections.length + queue.tickets.length === 0 ? <SetupChecklist /> : null}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           <SectionLabel

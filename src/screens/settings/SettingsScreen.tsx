@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 
-import { Header, ScrollScreen } from '../../components';
+import { Header, Row, RowGroup, ScrollScreen } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { AccountSection } from './AccountSection';
 import { AlertsSection } from './AlertsSection';
@@ -10,6 +12,7 @@ import { ModulesSection } from './ModulesSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { member, business } = useAccount();
   return (
     <ScrollScreen
@@ -23,6 +26,14 @@ export function SettingsScreen() {
         </>
       )}
       <DeviceSection />
+      <RowGroup>
+        <Row
+          icon={CircleQuestionMark}
+          label={t('help.title')}
+          hint={t('help.settingsHint')}
+          onPress={() => navigation.navigate('Drawer', { screen: 'Help' })}
+        />
+      </RowGroup>
       <AccountSection />
     </ScrollScreen>
   );

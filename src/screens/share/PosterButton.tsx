@@ -6,10 +6,15 @@ import type { BoardQueue } from '../../api/board';
 import { useDownloadFileMutation } from '../../api/download';
 import { Button, screenStyles } from '../../components';
 import { showErrorToast } from '../../components/showErrorToast';
+import { preferencesChanged } from '../../features/preferences';
+import { useAccount } from '../../hooks/useAccount';
+import { useAppDispatch } from '../../store';
 
 export function PosterButton({ queue }: { queue: BoardQueue }) {
   const { t, i18n } = useTranslation();
   const { sharing } = useAdapters();
+  const dispatch = useAppDispatch();
+  const { business } = useAccount();
   const [downloadFile, { isLoading }] = useDownloadFileMutation();
 
   async function sharePoster() {
@@ -22,6 +27,7 @@ export function PosterButton({ queue }: { queue: BoardQueue }) {
       mimeType: 'application/pdf',
       base64Content,
     });
+    dispatch(preferencesChanged({ printedPosterBusinessId: business?.id ?? null }));
   }
 
   return (

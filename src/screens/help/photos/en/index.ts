@@ -1,0 +1,9 @@
+export { default as agenda } from './agenda.png';
+export { default as counter } from './counter.png';
+export { default as customer } from './customer.png';
+export { default as displays } from './displays.png';
+export { default as expenses } from './expenses.png';
+export { default as offline } from './offline.png';
+export { default as register } from './register.png';
+export { default as sharing } from './sharing.png';
+export { default as team } from './team.png';
