@@ -7,6 +7,7 @@ import {
   type SpeechLanguage,
 } from './announcements';
 import type { Schemas } from './api/types';
+import { joinDetails } from './format';
 
 export type DisplayKind = Schemas['Display']['kind'];
 export type TvSnapshot = Schemas['TvSnapshot'];
@@ -37,8 +38,7 @@ export function getQueueLabel(snapshot: TvSnapshot, queueName: string): string |
 
 /** Returns text such as "Barba · Cadeira 2". */
 export function describeRecentCall(snapshot: TvSnapshot, call: TvCall): string {
-  const parts = [getQueueLabel(snapshot, call.queueName), call.servicePointName];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(getQueueLabel(snapshot, call.queueName), call.servicePointName);
 }
 
 const FULL_SIZE_DESTINATION_LENGTH = 19;

@@ -1,9 +1,9 @@
 /** Display formatting for the app and the web pages. Uses only `Intl.DateTimeFormat.format`. */
 
+import { DAY_MS } from './durations';
+
 /** An ISO 8601 string with an offset, epoch milliseconds or a `Date`. */
 export type Instant = string | number | Date;
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 const DATE_TIME_STYLES = {
   time: { hour: '2-digit', minute: '2-digit' },
@@ -11,6 +11,7 @@ const DATE_TIME_STYLES = {
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   shortWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'short' },
   month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short' },
@@ -65,7 +66,7 @@ export function getIsoDate(instant: Instant, timeZone: string): string {
 /** Returns the calendar days from `now` to `instant` in `timeZone`: 0 is today, 1 is tomorrow. */
 export function getDayOffset(instant: Instant, now: Instant, timeZone: string): number {
   const start = Date.parse(getIsoDate(now, timeZone));
-  return (Date.parse(getIsoDate(instant, timeZone)) - start) / MILLISECONDS_PER_DAY;
+  return (Date.parse(getIsoDate(instant, timeZone)) - start) / DAY_MS;
 }
 
 /** Formats a normalized number of 10 or 11 digits as "(11) 91234-5678". Returns other text as is. */
@@ -82,4 +83,20 @@ export function formatWaitRange(estimate: { minMinutes: number; maxMinutes: numb
 /** Portuguese writes months and weekdays in lower case, which a heading must not start with. */
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** `formatIsoDate` for a heading or a row's label, such as "Sábado, 9 de janeiro". */
+export function formatDateTitle(isoDate: string, locale: string, style?: DateStyle): string {
+  return capitalize(formatIsoDate(isoDate, locale, style));
+}
+
+/** The label of a day in a history. It has the year unless that is the year of `today`. */
+export function formatHistoryDate(isoDate: string, today: string, locale: string): string {
+  const isCurrentYear = isoDate.slice(0, 4) === today.slice(0, 4);
+  return formatDateTitle(isoDate, locale, isCurrentYear ? 'short' : 'shortWithYear');
+}
+
+/** Joins the non-empty `details` as "14:00 · Corte". */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
 }

@@ -2,7 +2,7 @@
 
 import { DateTime } from 'luxon';
 
-import { capitalize, formatIsoDate } from './format';
+import { formatDateTitle } from './format';
 
 export function getMonth(isoDate: string): string {
   return isoDate.slice(0, 7);
@@ -19,5 +19,5 @@ export function shiftMonth(month: string, monthCount: number): string {
 
 /** Returns "Janeiro de 2027". */
 export function formatMonth(month: string, locale: string): string {
-  return capitalize(formatIsoDate(`${month}-01`, locale, 'month'));
+  return formatDateTitle(`${month}-01`, locale, 'month');
 }

@@ -2,7 +2,7 @@ import { original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
 import type { Schemas } from '../../common/api/types';
-import type { AppThunk } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { baseApi } from './baseApi';
 import { businessApi } from './business';
 
@@ -34,6 +34,12 @@ export const boardApi = baseApi.injectEndpoints({
 
 export const { useGetBoardQuery } = boardApi;
 
+const selectBoardQuery = boardApi.endpoints.getBoard.select();
+
+export function selectBoard(state: RootState): BoardSnapshot | undefined {
+  return selectBoardQuery(state).data;
+}
+
 export const storeSnapshot =
   (snapshot: BoardSnapshot): AppThunk =>
   (dispatch, getState) => {
@@ -42,7 +48,7 @@ export const storeSnapshot =
         { endpointName: 'getBoard', arg: undefined, value: snapshot },
       ]),
     );
-    const { business } = boardApi.endpoints.getBoard.select()(getState()).data ?? snapshot;
+    const { business } = selectBoard(getState()) ?? snapshot;
     dispatch(
       businessApi.util.upsertQueryEntries([
         { endpointName: 'getBusiness', arg: undefined, value: business },

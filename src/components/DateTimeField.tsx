@@ -1,9 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatIsoDate } from '../../common/format';
 import { useAdapters, type DateTimePickerProps } from '../adapters';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
@@ -25,10 +25,7 @@ export function DateTimeField({
   const { DateTimePicker } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
   const { mode, value } = pickerProps;
-  const valueLabel =
-    mode === 'date'
-      ? DateTime.fromISO(value, { locale: i18n.language }).toLocaleString(DateTime.DATE_MED)
-      : value;
+  const valueLabel = mode === 'date' ? formatIsoDate(value, i18n.language, 'medium') : value;
   return (
     <>
       <PickerField

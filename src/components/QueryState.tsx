@@ -12,24 +12,30 @@ export interface QueryResult<Data> {
   refetch(): unknown;
 }
 
-interface QueryStateProps<Data> {
-  query: QueryResult<Data>;
+interface QueryPlaceholderProps {
+  query: QueryResult<unknown>;
   /** `SkeletonBlock`s and `SkeletonRows` in the shape of the content. */
   skeleton?: ReactNode;
-  children(data: Data): ReactNode;
 }
 
-/** Shows cached data even when a refetch fails; with no data, a skeleton or an error with retry. */
-export function QueryState<Data>({
-  query,
-  skeleton = <SkeletonRows />,
-  children,
-}: QueryStateProps<Data>) {
-  if (query.currentData !== undefined) {
-    return children(query.currentData);
-  }
+/** Stands in for a query that has no data: a skeleton, or an error with retry. */
+export function QueryPlaceholder({ query, skeleton = <SkeletonRows /> }: QueryPlaceholderProps) {
   if (query.error && !query.isFetching) {
     return <ErrorState message={translateErrorCode(query.error.code)} onRetry={query.refetch} />;
   }
   return <Skeleton>{skeleton}</Skeleton>;
+}
+
+interface QueryStateProps<Data> extends QueryPlaceholderProps {
+  query: QueryResult<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** Shows cached data even when a refetch fails, and otherwise a `QueryPlaceholder`. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
+  return query.currentData === undefined ? (
+    <QueryPlaceholder query={query} skeleton={skeleton} />
+  ) : (
+    children(query.currentData)
+  );
 }

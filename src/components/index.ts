@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './choice';
 export * from './ChoiceChips';
+export * from './ChoiceField';
 export * from './ChoiceSheet';
 export * from './ConfirmSheet';
 export * from './DateTimeField';

@@ -17,5 +17,11 @@ export function useAccount() {
   const business = useAppSelector((state) =>
     session?.member ? selectBusinessQuery(state).data : undefined,
   );
-  return { user: session?.user, member: session?.member, business };
+  return {
+    user: session?.user,
+    member: session?.member,
+    business,
+    isOwner: session?.member?.role === 'owner',
+    timeZone: business?.timezone ?? 'UTC',
+  };
 }

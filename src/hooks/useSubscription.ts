@@ -1,8 +1,7 @@
+import { DAY_MS } from '../../common/durations';
 import type { Business } from '../api/business';
 import { useServerNow } from '../features/connection';
 import { useAccount } from './useAccount';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export interface SubscriptionState {
   status: Business['subscription']['status'];
@@ -21,6 +20,6 @@ export function useSubscription(): SubscriptionState | undefined {
   }
   const { status, trialEndsAt, expiresAt } = subscription;
   const endsAt = status === 'active' && expiresAt ? expiresAt : trialEndsAt;
-  const remainingDayCount = Math.ceil((Date.parse(endsAt) - now) / MILLISECONDS_PER_DAY);
+  const remainingDayCount = Math.ceil((Date.parse(endsAt) - now) / DAY_MS);
   return { status: remainingDayCount > 0 ? status : 'expired', endsAt, remainingDayCount };
 }

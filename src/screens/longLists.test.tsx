@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '../../common/api/types';
+import { DAY_MS } from '../../common/durations';
 import { advanceTime, renderSignedInApp, startFakeServer } from '../../dev/jest/renderApp';
+import { openDrawerItem } from '../../dev/jest/steps';
 import * as appointmentDescriptions from './agenda/describeAppointment';
 import * as ticketDescriptions from './board/describeTicket';
 
 const TODAY = '2026-03-07';
 const OPENING_TIME = Date.parse('2026-03-07T08:00:00-03:00');
-const DAY_MS = 24 * 60 * 60_000;
 const ITEM_COUNTS = [50, 500];
 
 const buildItems = <Item,>(count: number, buildItem: (index: number) => Item) =>
@@ -24,9 +25,7 @@ function startServer(bodiesByRoute: Record<string, unknown> = {}) {
   async function openScreen(title?: string) {
     await renderSignedInApp(owner);
     if (title) {
-      // The drawer's opening animation doesn't run in Jest, so its items stay hidden.
-      fireEvent.press(screen.getByText(title, { includeHiddenElements: true }));
-      await advanceTime();
+      await openDrawerItem(title);
     }
   }
   return { business, openScreen };

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceSheet } from '../ChoiceSheet';
-import { PickerField } from '../PickerField';
+import { ChoiceField } from '../ChoiceField';
 
 /** One zone for each of Brazil's four UTC offsets. */
 const BRAZILIAN_ZONES = [
@@ -30,8 +28,6 @@ interface TimeZoneFieldProps {
 /** Offers Brazil's zones, the device's zone and the current `value`. */
 export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t('branding.timeZone');
 
   function getZoneLabel(timeZone: string): string {
     const zone = BRAZILIAN_ZONES.find((candidate) => candidate.value === timeZone);
@@ -44,26 +40,16 @@ export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
     value,
   ]);
   return (
-    <>
-      <PickerField
-        label={label}
-        hint={t('branding.timeZoneHint')}
-        error={error}
-        valueLabel={getZoneLabel(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ChoiceSheet
-          label={label}
-          options={[...timeZones].map((timeZone) => ({
-            value: timeZone,
-            label: getZoneLabel(timeZone),
-          }))}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceField
+      label={t('branding.timeZone')}
+      hint={t('branding.timeZoneHint')}
+      error={error}
+      options={[...timeZones].map((timeZone) => ({
+        value: timeZone,
+        label: getZoneLabel(timeZone),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -9,7 +9,7 @@ import {
   createEventFilter,
   SPEECH_LANGUAGE_TAGS,
 } from '../../../common/announcements';
-import { formatDate, formatTime } from '../../../common/format';
+import { formatDate, formatTime, joinDetails } from '../../../common/format';
 import { useAdapters, type SoundName } from '../../adapters';
 import { boardApi, type BoardEvent, type BoardSnapshot } from '../../api/board';
 import { selectSignedInUserId } from '../../features/auth';
@@ -26,7 +26,7 @@ function showBookingToast({ name, start }: BoardEvent, timeZone: string): void {
     tone: 'booking',
     icon: CalendarPlus,
     title: i18n.t('agenda.alert'),
-    message: [name, ...time].join(' · '),
+    message: joinDetails(name, ...time),
   });
 }
 

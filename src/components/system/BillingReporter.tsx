@@ -10,7 +10,7 @@ import { useAccount } from '../../hooks/useAccount';
 export function BillingReporter() {
   const { billing } = useAdapters();
   const [reportSubscription] = useReportSubscriptionMutation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   const isOffline = useIsOffline();
 
   useEffect(() => {

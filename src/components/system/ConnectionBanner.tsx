@@ -6,6 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../common/format';
 import { useIsOffline } from '../../features/connection';
 import { selectFailedEntries, selectPendingEntries } from '../../features/outbox';
 import { useAccount } from '../../hooks/useAccount';
@@ -35,13 +36,11 @@ export function ConnectionBanner() {
   const hasFailures = hasEntries && failedCount > 0;
   const { foreground, background } = TONE_ROLES[hasFailures ? 'danger' : 'warning'];
   const onlineIcon = hasFailures ? CircleAlert : CloudUpload;
-  const label = [
+  const label = joinDetails(
     isOffline && t('outbox.offline'),
     hasEntries && pendingCount > 0 && t('outbox.pendingCount', { count: pendingCount }),
     hasFailures && t('outbox.failedCount', { count: failedCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   const content = (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { capitalize, formatIsoDate } from '../../../common/format';
+import { formatDateTitle, formatIsoDate } from '../../../common/format';
 import type { AgendaDay } from '../../api/appointments';
 import { Header, SegmentedControl, Text, Touchable } from '../../components';
 import { radius, sizes, spacing, useTheme } from '../../theme';
@@ -70,7 +70,7 @@ export function AgendaHeader(props: AgendaHeaderProps) {
     <Header
       leading="menu"
       title={t('agenda.title')}
-      subtitle={capitalize(formatIsoDate(date, i18n.language, 'month'))}
+      subtitle={formatDateTitle(date, i18n.language, 'month')}
       trailing={
         <SegmentedControl
           surface="header"

@@ -11,7 +11,7 @@ import {
   Button,
   Header,
   IconButton,
-  QueryState,
+  QueryPlaceholder,
   Screen,
   screenStyles,
   SkeletonBlock,
@@ -19,10 +19,10 @@ import {
 import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChange';
 import type { DrawerParamList } from '../../navigation/routes';
 import { AgendaHeader, type AgendaView } from './AgendaHeader';
-import { AppointmentSheet } from './AppointmentSheet';
 import { BoardGate } from './BoardGate';
 import { getWeekRange } from './calendarDates';
 import { DayView } from './DayView';
+import { useAppointmentSheet } from './useAppointmentSheet';
 import { WeekBar } from './WeekBar';
 import { WeekList } from './WeekList';
 
@@ -36,15 +36,12 @@ function Agenda({ board }: { board: BoardSnapshot }) {
   const { params } = useRoute<RouteProp<DrawerParamList, 'Agenda'>>();
   const date = params?.date ?? board.dayKey;
   const [view, setView] = useState<AgendaView>('day');
-  const [openAppointmentId, setOpenAppointmentId] = useState<string | null>(null);
 
   const agendaQuery = useGetAgendaQuery(getWeekRange(date));
   useRefetchOnBusinessChange(agendaQuery.refetch);
   const days = agendaQuery.currentData;
   const day = days?.find((candidate) => candidate.date === date);
-  const openAppointment = days
-    ?.flatMap(({ appointments }) => appointments)
-    .find(({ id }) => id === openAppointmentId);
+  const { openAppointment, appointmentSheet } = useAppointmentSheet(days, board);
 
   // With no date in the route, the screen follows today across midnight.
   const selectDate = (newDate: string) =>
@@ -58,7 +55,7 @@ function Agenda({ board }: { board: BoardSnapshot }) {
   };
   const listProps = {
     board,
-    onOpenAppointment: setOpenAppointmentId,
+    onOpenAppointment: openAppointment,
     onRefresh: agendaQuery.refetch,
   };
 
@@ -96,20 +93,12 @@ function Agenda({ board }: { board: BoardSnapshot }) {
       <WeekBar date={date} today={board.dayKey} onSelectDate={selectDate} />
       {!days && (
         <ScrollView contentContainerStyle={screenStyles.content}>
-          <QueryState query={agendaQuery} skeleton={SKELETON}>
-            {() => null}
-          </QueryState>
+          <QueryPlaceholder query={agendaQuery} skeleton={SKELETON} />
         </ScrollView>
       )}
       {view === 'day' && day && <DayView key={date} day={day} {...listProps} />}
       {view === 'week' && days && <WeekList days={days} onSelectDate={showDay} {...listProps} />}
-      {openAppointment && (
-        <AppointmentSheet
-          appointment={openAppointment}
-          board={board}
-          onClose={() => setOpenAppointmentId(null)}
-        />
-      )}
+      {appointmentSheet}
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useFetchNoticePageMutation } from '../../api/appointments';
-import { getErrorMessage } from '../../api/formErrors';
-import { Row, RowGroup, showToast } from '../../components';
+import { Row, RowGroup } from '../../components';
+import { showErrorToast } from '../../components/showErrorToast';
 
 export function AgendaSettingsRows({ isOwner }: { isOwner: boolean }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function AgendaSettingsRows({ isOwner }: { isOwner: boolean }) {
       const { url } = await fetchNoticePage().unwrap();
       await Linking.openURL(url);
     } catch (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -12,6 +12,7 @@ import {
   formatIsoDate,
   formatPhone,
   formatTime,
+  joinDetails,
 } from '../../../common/format';
 import {
   useCancelAppointmentMutation,
@@ -102,11 +103,11 @@ export function AppointmentSheet({ appointment, board, onClose }: AppointmentShe
       onPress={submitCheckIn}
     />
   );
-  const facts = [
+  const facts = joinDetails(
     capitalize(date),
     t('board.minutes', { minuteCount: appointment.durationMin }),
     ticketCode && t('agenda.details.ticket', { code: ticketCode }),
-  ];
+  );
 
   return (
     <Sheet
@@ -118,7 +119,7 @@ export function AppointmentSheet({ appointment, board, onClose }: AppointmentShe
       onClose={onClose}
     >
       <Text color="textSecondary">
-        {facts.filter(Boolean).join(' · ')}
+        {facts}
         {!!phone && `\n${formatPhone(phone)}`}
       </Text>
       {isConfirmingCancel ? (

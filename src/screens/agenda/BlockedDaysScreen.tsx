@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { capitalize, formatIsoDate } from '../../../common/format';
+import { formatDateTitle } from '../../../common/format';
 import { useGetBlockedDaysQuery, type BlockedDay } from '../../api/blockedDays';
 import type { BoardSnapshot } from '../../api/board';
 import {
@@ -26,9 +25,9 @@ import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChan
 import { spacing } from '../../theme';
 import { AgendaSettingsRows } from './AgendaSettingsRows';
 import { AppointmentRow } from './AppointmentRow';
-import { AppointmentSheet } from './AppointmentSheet';
 import { BoardGate } from './BoardGate';
 import { describeAppointment } from './describeAppointment';
+import { useAppointmentSheet } from './useAppointmentSheet';
 import { useUnblockButton } from './useUnblockButton';
 
 interface BlockedDayCardProps {
@@ -44,7 +43,7 @@ function BlockedDayCard({ blockedDay, board, onOpenAppointment }: BlockedDayCard
   return (
     <RowGroup>
       <Row
-        label={capitalize(formatIsoDate(date, i18n.language, 'short'))}
+        label={formatDateTitle(date, i18n.language, 'short')}
         hint={reason || undefined}
         trailing={unblockButton && <Button variant="link" {...unblockButton} />}
       />
@@ -68,13 +67,10 @@ function BlockedDayCard({ blockedDay, board, onOpenAppointment }: BlockedDayCard
 function BlockedDays({ board }: { board: BoardSnapshot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   const query = useGetBlockedDaysQuery();
   useRefetchOnBusinessChange(query.refetch);
-  const [openAppointmentId, setOpenAppointmentId] = useState<string | null>(null);
-  const openAppointment = query.currentData
-    ?.flatMap(({ appointments }) => appointments)
-    .find(({ id }) => id === openAppointmentId);
+  const { openAppointment, appointmentSheet } = useAppointmentSheet(query.currentData, board);
 
   return (
     <Screen
@@ -113,20 +109,10 @@ function BlockedDays({ board }: { board: BoardSnapshot }) {
           </QueryState>
         }
         renderItem={({ item }) => (
-          <BlockedDayCard
-            blockedDay={item}
-            board={board}
-            onOpenAppointment={setOpenAppointmentId}
-          />
+          <BlockedDayCard blockedDay={item} board={board} onOpenAppointment={openAppointment} />
         )}
       />
-      {openAppointment && (
-        <AppointmentSheet
-          appointment={openAppointment}
-          board={board}
-          onClose={() => setOpenAppointmentId(null)}
-        />
-      )}
+      {appointmentSheet}
     </Screen>
   );
 }

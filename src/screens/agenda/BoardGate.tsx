@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useGetBoardQuery, type BoardSnapshot } from '../../api/board';
-import { QueryState, ScrollScreen } from '../../components';
+import { QueryPlaceholder, ScrollScreen } from '../../components';
 
 interface BoardGateProps {
   /** Shown over the skeleton or the error. */
@@ -17,7 +17,7 @@ export function BoardGate({ header, children }: BoardGateProps) {
   }
   return (
     <ScrollScreen header={header}>
-      <QueryState query={boardQuery}>{() => null}</QueryState>
+      <QueryPlaceholder query={boardQuery} />
     </ScrollScreen>
   );
 }

@@ -1,40 +1,27 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatTime } from '../../../common/format';
 import {
   ChoiceChips,
-  ChoiceSheet,
+  ChoiceField,
   DateTimeField,
   FormScreen,
   FormTextField,
   Notice,
-  PickerField,
   QueryState,
   SkeletonBlock,
-  type ChoiceGroupProps,
 } from '../../components';
 import { createNextFieldProps } from '../../forms';
+import {
+  CUSTOMER_NAME_INPUT_PROPS,
+  CUSTOMER_PHONE_INPUT_PROPS,
+} from '../../forms/customerInputProps';
 import { EDIT_SCOPES, RECURRENCE_DAYS } from './bookingFormSchema';
 import { describeRecurrence } from './describeAppointment';
 import { useBookingForm, type BookingFormOptions } from './useBookingForm';
-
-function SheetField<Value>({ hint, ...choice }: ChoiceGroupProps<Value> & { hint?: string }) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <PickerField
-        label={choice.label}
-        hint={hint}
-        valueLabel={choice.options.find(({ value }) => value === choice.value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ChoiceSheet {...choice} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
 
 export function BookingForm({ header, ...options }: BookingFormOptions & { header: ReactNode }) {
   const { appointment, board, services } = options;
@@ -83,20 +70,16 @@ export function BookingForm({ header, ...options }: BookingFormOptions & { heade
         control={control}
         name="customerName"
         label={t('agenda.form.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...CUSTOMER_NAME_INPUT_PROPS}
         {...createNextFieldProps(form, 'phone')}
       />
       <FormTextField
         control={control}
         name="phone"
         label={t('common.optionalLabel', { label: t('board.form.phone') })}
-        placeholder="(11) 91234-5678"
-        keyboardType="phone-pad"
-        autoComplete="off"
+        {...CUSTOMER_PHONE_INPUT_PROPS}
       />
-      <SheetField
+      <ChoiceField
         label={t('agenda.form.service')}
         options={serviceOptions}
         value={serviceId}
@@ -123,7 +106,7 @@ export function BookingForm({ header, ...options }: BookingFormOptions & { heade
         }}
       />
       {scope === 'following' && (
-        <SheetField
+        <ChoiceField
           label={t('agenda.recurrence.label')}
           hint={recurrence ? t('agenda.recurrence.hint') : undefined}
           options={[null, ...RECURRENCE_DAYS].map((value) => ({

@@ -3,7 +3,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalize, formatDate, formatIsoDate, formatTime } from '../../../common/format';
+import { formatDate, formatDateTitle, formatTime } from '../../../common/format';
 import type { Appointment } from '../../api/appointments';
 import type { BoardSnapshot } from '../../api/board';
 import { useGetServicesQuery } from '../../api/services';
@@ -50,7 +50,7 @@ function SkippedDates({ dates, onDone }: { dates: string[]; onDone(): void }) {
             key={date}
             icon={CalendarX}
             tone="warning"
-            label={capitalize(formatIsoDate(date, i18n.language))}
+            label={formatDateTitle(date, i18n.language)}
           />
         ))}
       </RowGroup>

@@ -2,8 +2,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { useCheckInAppointmentMutation } from '../../api/appointments';
-import { getErrorMessage } from '../../api/formErrors';
-import { Row, showToast } from '../../components';
+import { Row } from '../../components';
+import { showErrorToast } from '../../components/showErrorToast';
 
 interface CheckInRowProps {
   appointmentId: string;
@@ -20,7 +20,7 @@ export function CheckInRow({ appointmentId, isDisabled, onPress }: CheckInRowPro
     onPress();
     const { error } = await checkIn(appointmentId);
     if (error) {
-      showToast({ tone: 'danger', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -3,15 +3,15 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MINUTE_MS } from '../../../common/durations';
 import { formatTime } from '../../../common/format';
 import { PullToRefresh, screenStyles, Text, Touchable } from '../../components';
 import { useServerNow } from '../../features/connection';
 import { useThemedStyles, type Theme } from '../../theme';
-import { MINUTE_MS } from '../board/boardModel';
 import type { DayViewProps } from './DayView';
 import { describeAppointment } from './describeAppointment';
 import { AppointmentBlock, LunchBlock } from './TimelineBlocks';
-import { getBlockMinutes, getMinuteHeight, listHourStarts, placeInColumns } from './timelineLayout';
+import { getBlockMinutes, getMinuteHeight, listHourStarts, assignColumns } from './timelineLayout';
 
 const LABEL_WIDTH = 52;
 const NOW_DOT_SIZE = 10;
@@ -87,7 +87,7 @@ export function DayTimeline(props: DayViewProps & { isBookable: boolean }) {
             <View style={styles.nowDot} />
           </View>
         )}
-        {placeInColumns(day.appointments).map((placement) => (
+        {assignColumns(day.appointments).map((placement) => (
           <AppointmentBlock
             key={placement.appointment.id}
             {...placement}

@@ -9,7 +9,7 @@ import { useAccount } from '../../hooks/useAccount';
 export function MissingHours() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   const action = {
     label: t('agenda.noHours.action'),
     onPress: () => navigation.navigate('OpeningHours'),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { capitalize, formatIsoDate } from '../../../common/format';
+import { formatDateTitle } from '../../../common/format';
 import type { AgendaDay } from '../../api/appointments';
 import {
   Badge,
@@ -28,7 +28,7 @@ function DayHeading({ day, isToday, onPress }: DayHeadingProps) {
   return (
     <Touchable style={styles.heading} onPress={onPress}>
       <Text variant="row" color={isToday ? 'brand' : 'text'} style={styles.date}>
-        {capitalize(formatIsoDate(day.date, i18n.language, 'short'))}
+        {formatDateTitle(day.date, i18n.language, 'short')}
         {isToday && ` · ${t('agenda.today')}`}
       </Text>
       {day.blockedDay ? (

@@ -4,7 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { formatTime } from '../../../common/format';
+import { formatTime, joinDetails } from '../../../common/format';
 import type { Appointment } from '../../api/appointments';
 import type { BoardSnapshot } from '../../api/board';
 import type { IconComponent } from '../../components';
@@ -56,13 +56,12 @@ export function getCustomerName({ customerName }: Appointment): string {
 export function describeAppointment(appointment: Appointment, board: BoardSnapshot): string {
   const { start, serviceName, queueName } = appointment;
   const status = getStatus(appointment);
-  const parts = [
+  return joinDetails(
     formatTime(start, board.business.timezone),
     serviceName,
     status && i18n.t(`agenda.statuses.${status}`),
     board.queues.length > 1 && !serviceName.includes(queueName) && queueName,
-  ];
-  return parts.filter(Boolean).join(' · ');
+  );
 }
 
 export function describeRecurrence(dayCount: Appointment['recurrence']): string {

@@ -1,5 +1,5 @@
 import { getWeekRange } from './calendarDates';
-import { getMinuteHeight, placeInColumns } from './timelineLayout';
+import { getMinuteHeight, assignColumns } from './timelineLayout';
 
 function createBooking(time: string, durationMin: number) {
   const start = `2027-01-09T${time}:00Z`;
@@ -15,7 +15,7 @@ test('simultaneous bookings share the width, and a later one has all of it', () 
     createBooking('15:00', 30),
   ];
 
-  const columns = placeInColumns(bookings).map((item) => [item.columnIndex, item.columnCount]);
+  const columns = assignColumns(bookings).map((item) => [item.columnIndex, item.columnCount]);
 
   expect(columns).toEqual([
     [0, 2],

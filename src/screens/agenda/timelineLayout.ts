@@ -1,9 +1,7 @@
-import { DateTime } from 'luxon';
-
+import { HOUR_MS, MINUTE_MS } from '../../../common/durations';
+import { formatTime } from '../../../common/format';
 import type { AgendaDay, Appointment } from '../../api/appointments';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** Slots start this often, so a shorter booking has this much room on the timeline. */
 const SLOT_MINUTES = 15;
 const MIN_BLOCK_HEIGHT = 52;
@@ -32,13 +30,15 @@ export function listHourStarts({ hours, appointments }: AgendaDay, timeZone: str
   const intervals = hours ? [hours, ...appointments] : appointments;
   const firstTime = Math.min(...intervals.map(({ start }) => Date.parse(start)));
   const lastTime = Math.max(...intervals.map(({ end }) => Date.parse(end)));
-  const firstHour = DateTime.fromMillis(firstTime, { zone: timeZone }).startOf('hour').toMillis();
+  // luxon's zones need Intl.DateTimeFormat.formatToParts, which differs on Hermes for iOS.
+  const localMinute = Number(formatTime(firstTime, timeZone).slice(-2));
+  const firstHour = (Math.floor(firstTime / MINUTE_MS) - localMinute) * MINUTE_MS;
   const hourCount = Math.ceil((lastTime - firstHour) / HOUR_MS);
   return Array.from({ length: hourCount }, (_, index) => firstHour + index * HOUR_MS);
 }
 
 /** Puts simultaneous bookings, of different queues, side by side. Expects them by start time. */
-export function placeInColumns<Item extends Booking>(appointments: Item[]): Placement<Item>[] {
+export function assignColumns<Item extends Booking>(appointments: Item[]): Placement<Item>[] {
   const placements: Placement<Item>[] = [];
   let cluster: Placement<Item>[] = [];
   let columnEndTimes: number[] = [];

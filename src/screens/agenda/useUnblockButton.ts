@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useUnblockDayMutation } from '../../api/blockedDays';
-import { getErrorMessage } from '../../api/formErrors';
 import { showToast, type ButtonProps } from '../../components';
+import { showErrorToast } from '../../components/showErrorToast';
 import { useAccount } from '../../hooks/useAccount';
 
 /** The props of a button that unblocks the day, or undefined for a member who may not. */
 export function useUnblockButton(blockedDayId: string | undefined): ButtonProps | undefined {
   const { t } = useTranslation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   const [unblockDay, { isLoading }] = useUnblockDayMutation();
   if (!isOwner || !blockedDayId) {
     return undefined;
@@ -16,13 +16,9 @@ export function useUnblockButton(blockedDayId: string | undefined): ButtonProps 
   return {
     label: t('agenda.blocked.unblock'),
     isLoading,
-    async onPress() {
-      const { error } = await unblockDay(blockedDayId);
-      showToast(
-        error
-          ? { tone: 'danger', title: getErrorMessage(error) }
-          : { tone: 'success', title: t('agenda.blocked.unblocked') },
-      );
-    },
+    onPress: () =>
+      unblockDay(blockedDayId)
+        .unwrap()
+        .then(() => showToast({ title: t('agenda.blocked.unblocked') }), showErrorToast),
   };
 }

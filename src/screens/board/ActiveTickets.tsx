@@ -3,6 +3,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../common/format';
 import type { BoardSnapshot } from '../../api/board';
 import { Pill, SectionLabel } from '../../components';
 import { spacing } from '../../theme';
@@ -48,9 +49,11 @@ export function ActiveTickets({ board, servicePointId, actions, onOpenMenu }: Ac
               <Pill
                 key={ticket.id}
                 icon={ticket.state === 'called' ? Megaphone : Armchair}
-                label={[ticket.servicePointName, `${ticket.code} ${ticket.name}`, queueName]
-                  .filter(Boolean)
-                  .join(' · ')}
+                label={joinDetails(
+                  ticket.servicePointName,
+                  `${ticket.code} ${ticket.name}`,
+                  queueName,
+                )}
                 accessibilityHint={t(
                   ticket.state === 'called' ? 'board.called' : 'board.inService',
                 )}

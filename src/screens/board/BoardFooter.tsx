@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../../common/format';
 import type { BoardQueue } from '../../api/board';
 import { Button, IconButton, screenStyles } from '../../components';
 import { useIsOffline, useServerNow } from '../../features/connection';
@@ -24,7 +25,7 @@ export function BoardFooter({ queue, actions }: { queue: BoardQueue; actions: Ti
   const nextTicket = getWaitingTickets(queue).find(
     (ticket) => ticket.checkedInAt || getWaitingGroup(ticket, now) !== 'scheduled',
   );
-  const callLabel = [t('board.callNext'), nextTicket?.code].filter(Boolean).join(' · ');
+  const callLabel = joinDetails(t('board.callNext'), nextTicket?.code);
 
   return (
     <>

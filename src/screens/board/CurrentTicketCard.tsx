@@ -5,6 +5,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../common/format';
 import type { Ticket } from '../../api/tickets';
 import { Badge, Button, Card, IconButton, Text } from '../../components';
 import { useServerNow } from '../../features/connection';
@@ -56,7 +57,11 @@ export function CurrentTicketCard({
     Date.parse(ticket.joinedAt),
     Date.parse(ticket.calledAt ?? ticket.joinedAt),
   );
-  const details = [queueName, t('board.waited', { minuteCount }), describeTicket(ticket, t)];
+  const details = joinDetails(
+    queueName,
+    t('board.waited', { minuteCount }),
+    describeTicket(ticket, t),
+  );
 
   return (
     <Card style={[styles.card, { borderColor: isCalled ? colors.brand : colors.success }]}>
@@ -71,7 +76,7 @@ export function CurrentTicketCard({
           <StateBadge ticket={ticket} />
         </View>
         <Text variant="hint" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {details}
         </Text>
       </View>
       <View style={styles.buttons}>

@@ -15,6 +15,10 @@ import {
 } from '../../components';
 import { createNextFieldProps, useSubmit } from '../../forms';
 import {
+  CUSTOMER_NAME_INPUT_PROPS,
+  CUSTOMER_PHONE_INPUT_PROPS,
+} from '../../forms/customerInputProps';
+import {
   PRIORITY_REASONS,
   ticketFormSchema,
   type TicketFormInput,
@@ -62,18 +66,14 @@ export function TicketForm({
         name="name"
         label={t('board.form.name')}
         autoFocus={defaultValues.name === ''}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...CUSTOMER_NAME_INPUT_PROPS}
         {...createNextFieldProps(form, 'phone')}
       />
       <FormTextField
         control={control}
         name="phone"
         label={t('common.optionalLabel', { label: t('board.form.phone') })}
-        placeholder="(11) 91234-5678"
-        keyboardType="phone-pad"
-        autoComplete="off"
+        {...CUSTOMER_PHONE_INPUT_PROPS}
       />
       <RowGroup>
         <Controller

@@ -11,7 +11,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 
-import { formatPhone } from '../../../common/format';
+import { formatPhone, joinDetails } from '../../../common/format';
 import type { Ticket } from '../../api/tickets';
 import { Notice, Row, RowGroup, Sheet, type IconComponent } from '../../components';
 import { ContactButtons } from '../../components/ContactButtons';
@@ -67,7 +67,7 @@ export function TicketMenuSheet({
     .filter((action) => !hasCard || !CARD_ACTIONS.includes(action));
 
   const undoLabel = t(ticket.state === 'called' ? 'board.undoCall' : 'board.undoArrival');
-  const details = [describeTicket(ticket, t), ticket.phone && formatPhone(ticket.phone)];
+  const details = joinDetails(describeTicket(ticket, t), ticket.phone && formatPhone(ticket.phone));
   const message = t(
     ticket.state === 'waiting' ? 'board.contact.nearMessage' : 'board.contact.calledMessage',
     { name: ticket.name, code: ticket.code, businessName },
@@ -76,7 +76,7 @@ export function TicketMenuSheet({
   return (
     <Sheet
       title={ticket.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details}
       leading={<TicketCode ticket={ticket} />}
       onClose={onClose}
     >

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '../../../common/durations';
 import type { BoardQueue, BoardSnapshot } from '../../api/board';
 import type { Ticket } from '../../api/tickets';
 
-export const MINUTE_MS = 60_000;
 export const UNDO_WINDOW_MS = 2 * MINUTE_MS;
 
 /** The device's stored choice, or the first item when that one no longer exists. */

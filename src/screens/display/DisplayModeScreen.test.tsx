@@ -9,6 +9,7 @@ import {
   signIn,
   startFakeServer,
 } from '../../../dev/jest/renderApp';
+import { openDrawerItem } from '../../../dev/jest/steps';
 import { showToast } from '../../components';
 
 const EXIT_LABEL = 'Back to the queue board';
@@ -26,8 +27,7 @@ async function startTvMode(arrangeServer = (_server) => {}) {
   server.setRoute('DELETE /displays/this-device', () => ({ status: 204 }));
   arrangeServer(server);
   const adapters = await renderSignedInApp(owner);
-  fireEvent.press(screen.getByText('TV and station', { includeHiddenElements: true }));
-  await advanceTime();
+  await openDrawerItem('TV and station');
   await pressButton(/Open as a TV panel/);
   await submitPin('4821', 'Open');
   return { server, owner, business, adapters };

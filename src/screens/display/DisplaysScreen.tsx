@@ -40,10 +40,9 @@ function CodesOnlySwitch({ isCodesOnly }: { isCodesOnly: boolean }) {
 
 export function DisplaysScreen() {
   const { t } = useTranslation();
-  const { member, business } = useAccount();
+  const { business, isOwner } = useAccount();
   const [startingKind, setStartingKind] = useState<DisplayKind>();
   const [isPairing, setIsPairing] = useState(false);
-  const isOwner = member?.role === 'owner';
   const isExpired = useSubscription()?.status === 'expired';
 
   return (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatIsoDate } from '../../../common/format';
 import { changeExpenseWrite } from '../../api/expenses';
-import { getErrorMessage } from '../../api/formErrors';
-import { Row, showToast } from '../../components';
+import { Row } from '../../components';
+import { showErrorToast } from '../../components/showErrorToast';
 import { useOutboxWrite, usePendingEntries } from '../../features/outbox';
 import { showSavedToast } from '../../features/outbox/showSavedToast';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
@@ -26,7 +26,7 @@ export function CopyFixedRow({ month, expenseCount }: { month: string; expenseCo
       );
       showSavedToast(outcome, () => t('expenses.copy.done'));
     } catch (error) {
-      showToast({ title: getErrorMessage(error), tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatIsoDate } from '../../../common/format';
+import { formatIsoDate, joinDetails } from '../../../common/format';
 import { formatMoney } from '../../../common/money';
 import {
   Badge,
@@ -31,17 +31,17 @@ export const ExpenseRow = memo(function ExpenseRowContent({
   const { t, i18n } = useTranslation();
   const isNarrow = useIsNarrowScreen();
   const { description, amountCents, dueDate, method, kind, instalmentNo, instalments } = expense;
-  const details = [
+  const details = joinDetails(
     formatIsoDate(dueDate, i18n.language, 'dayMonth'),
     t(`money.methods.${method}`),
     kind === 'fixed' && t('expenses.kinds.fixed'),
     instalments > 1 && `${instalmentNo}/${instalments}`,
-  ];
+  );
   return (
     <GroupedListItem {...position}>
       <Touchable onPress={() => onPress(expense)} style={styles.row}>
         {!isNarrow && <IconTile {...PAYMENT_METHOD_TILES[method]} />}
-        <RowLabel label={description} hint={details.filter(Boolean).join(' · ')} />
+        <RowLabel label={description} hint={details} />
         <View style={styles.trailing}>
           <Text variant="row">{formatMoney(amountCents)}</Text>
           {expense.isPending && <Badge tone="warning" label={t('expenses.pending')} />}

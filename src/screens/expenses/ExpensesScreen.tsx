@@ -10,7 +10,7 @@ import { useGetExpensesQuery, useGetMonthSummaryQuery } from '../../api/expenses
 import {
   Button,
   IconButton,
-  QueryState,
+  QueryPlaceholder,
   Screen,
   screenStyles,
   SkeletonBlock,
@@ -100,12 +100,10 @@ export function ExpensesScreen() {
         />
       ) : (
         <ScrollView contentContainerStyle={screenStyles.content}>
-          <QueryState<unknown>
+          <QueryPlaceholder
             query={{ ...(summary ? expensesQuery : summaryQuery), refetch }}
             skeleton={SKELETON}
-          >
-            {() => null}
-          </QueryState>
+          />
         </ScrollView>
       )}
       {chosenInstalment && (

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useWatch, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatIsoDate } from '../../../common/format';
 import { formatMoney, parseAmount } from '../../../common/money';
-import { ChoiceSheet, PickerField } from '../../components';
+import { ChoiceField } from '../../components';
 import type { ExpenseFormInput, ExpenseFormValues } from './expenseFormSchema';
 import { getRegularInstalmentCents, MAX_INSTALMENT_COUNT, planInstalments } from './instalments';
 
@@ -17,7 +16,6 @@ export function InstalmentsField({
   control: Control<ExpenseFormInput, unknown, ExpenseFormValues>;
 }) {
   const { t, i18n } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const { field } = useController({ control, name: 'instalments' });
   const [amountText, firstDue] = useWatch({ control, name: ['amountCents', 'firstDue'] });
   const { cents: totalCents } = parseAmount(amountText);
@@ -45,24 +43,13 @@ export function InstalmentsField({
     });
   }
 
-  const label = t('expenses.form.instalments');
   return (
-    <>
-      <PickerField
-        label={label}
-        hint={describePlan()}
-        valueLabel={describeCount(field.value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ChoiceSheet
-          label={label}
-          options={INSTALMENT_COUNTS.map((value) => ({ value, label: describeCount(value) }))}
-          value={field.value}
-          onChange={field.onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceField
+      label={t('expenses.form.instalments')}
+      hint={describePlan()}
+      options={INSTALMENT_COUNTS.map((value) => ({ value, label: describeCount(value) }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }

@@ -19,7 +19,7 @@ export function applyPendingChanges(
   return changes
     .reduce(applyChange, expenses)
     .filter(({ dueDate }) => getMonth(dueDate) === month)
-    .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
+    .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
 }
 
 function applyChange(expenses: ListedExpense[], change: ExpenseChange): ListedExpense[] {

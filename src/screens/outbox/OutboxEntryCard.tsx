@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate, formatTime } from '../../../common/format';
+import { formatDate, formatTime, joinDetails } from '../../../common/format';
 import { getErrorMessage } from '../../api/formErrors';
 import { Button, Card, IconTile, RowLabel, Text } from '../../components';
 import type { FailedEntry, OutboxEntry } from '../../features/outbox';
@@ -19,11 +19,11 @@ interface OutboxEntryCardProps {
 export function OutboxEntryCard({ entry, timeZone, onRetry, onDiscard }: OutboxEntryCardProps) {
   const { t, i18n } = useTranslation();
   const isFailed = 'error' in entry;
-  const hint = [
+  const hint = joinDetails(
     t(isFailed ? 'outbox.failed' : 'outbox.pending'),
     formatDate(entry.createdAt, timeZone, i18n.language, 'short'),
     formatTime(entry.createdAt, timeZone),
-  ].join(' · ');
+  );
 
   return (
     <Card>

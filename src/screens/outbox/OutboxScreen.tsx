@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { useGetBusinessQuery } from '../../api/business';
 import { ConfirmSheet, EmptyState, Header, Screen, screenStyles } from '../../components';
 import {
   entryRemoved,
@@ -12,6 +11,7 @@ import {
   selectPendingEntries,
   type FailedEntry,
 } from '../../features/outbox';
+import { useAccount } from '../../hooks/useAccount';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { OutboxEntryCard } from './OutboxEntryCard';
@@ -19,7 +19,7 @@ import { OutboxEntryCard } from './OutboxEntryCard';
 export function OutboxScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const timeZone = useGetBusinessQuery().data?.timezone ?? 'UTC';
+  const { timeZone } = useAccount();
   const failedEntries = useAppSelector(selectFailedEntries);
   const pendingEntries = useAppSelector(selectPendingEntries);
   const [entryToDiscard, setEntryToDiscard] = useState<FailedEntry | null>(null);

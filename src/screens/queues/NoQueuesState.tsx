@@ -9,7 +9,7 @@ import { useAccount } from '../../hooks/useAccount';
 export function NoQueuesState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   const action = {
     label: t('catalog.title'),
     onPress: () => navigation.navigate('Drawer', { screen: 'Catalog' }),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { formatDate, formatTime } from '../../../common/format';
+import { formatDate, formatTime, joinDetails } from '../../../common/format';
 import type { Register, RegisterEdit } from '../../api/register';
 import { PullToRefresh, Row, screenStyles, SectionLabel } from '../../components';
 import { GroupedListItem } from '../../components/GroupedListItem';
@@ -11,7 +11,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { getCurrentLanguage } from '../../i18n';
 import { spacing } from '../../theme';
 import { AmountRow } from './AmountRow';
-import { describeEdit, joinDetails, MOVEMENT_TILES } from './describeRegister';
+import { describeEdit, MOVEMENT_TILES } from './describeRegister';
 import type { Movement } from './movements';
 
 interface Section {
@@ -61,7 +61,7 @@ export function MovementList({
   onRefresh,
 }: MovementListProps) {
   const { t } = useTranslation();
-  const timeZone = useAccount().business?.timezone ?? 'UTC';
+  const { timeZone } = useAccount();
   const sections: Section[] = [
     { key: 'movements', data: movements },
     { key: 'edits', data: register.edits },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetRegisterQuery } from '../../api/register';
-import { Header, QueryState, ScrollScreen } from '../../components';
+import { Header, QueryPlaceholder, ScrollScreen } from '../../components';
 import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChange';
 import type { StackScreenProps } from '../../navigation/routes';
 import { RegisterSkeleton } from './RegisterSkeleton';
@@ -18,9 +18,7 @@ export function PastRegisterScreen({ route }: StackScreenProps<'PastRegister'>) 
   }
   return (
     <ScrollScreen header={<Header leading="back" title={t('register.title')} />}>
-      <QueryState query={registerQuery} skeleton={<RegisterSkeleton />}>
-        {() => null}
-      </QueryState>
+      <QueryPlaceholder query={registerQuery} skeleton={<RegisterSkeleton />} />
     </ScrollScreen>
   );
 }

@@ -3,11 +3,13 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDateTitle } from '../../../common/format';
 import { formatMoney } from '../../../common/money';
 import type { Register } from '../../api/register';
 import { Header, Icon, Text } from '../../components';
+import { getCurrentLanguage } from '../../i18n';
 import { radius, sizes, spacing, useTheme } from '../../theme';
-import { describeDrawerFormula, formatDayTitle } from './describeRegister';
+import { describeDrawerFormula } from './describeRegister';
 
 interface RegisterHeaderProps {
   register: Register;
@@ -23,7 +25,7 @@ export function RegisterHeader({ register, leading }: RegisterHeaderProps) {
     <Header
       leading={leading}
       title={t('register.title')}
-      subtitle={formatDayTitle(register.dayKey)}
+      subtitle={formatDateTitle(register.dayKey, getCurrentLanguage())}
       trailing={
         <View style={[styles.state, { backgroundColor: colors.headerControl }]}>
           <Icon icon={register.state === 'open' ? LockOpen : Lock} color="onHeader" size={16} />

@@ -6,7 +6,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { capitalize, formatIsoDate } from '../../../common/format';
+import { formatHistoryDate } from '../../../common/format';
 import { useGetRegisterHistoryInfiniteQuery, type RegisterSummary } from '../../api/register';
 import {
   Button,
@@ -33,7 +33,7 @@ function describeSummary({ differenceCents }: RegisterSummary, t: TFunction) {
 export function RegisterHistoryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentYear = useDayKey().slice(0, 4);
+  const today = useDayKey();
   const historyQuery = useGetRegisterHistoryInfiniteQuery();
   const { hasNextPage, isFetching, isError, fetchNextPage, refetch } = historyQuery;
   const registers = historyQuery.currentData?.pages.flatMap((page) => page.results) ?? [];
@@ -83,13 +83,7 @@ export function RegisterHistoryScreen() {
           <AmountRow
             {...describeSummary(item, t)}
             id={item.id}
-            title={capitalize(
-              formatIsoDate(
-                item.dayKey,
-                getCurrentLanguage(),
-                item.dayKey.startsWith(currentYear) ? 'short' : 'shortWithYear',
-              ),
-            )}
+            title={formatHistoryDate(item.dayKey, today, getCurrentLanguage())}
             badge={item.edited ? t('register.badges.edited') : undefined}
             amountCents={item.takingsCents}
             isFirst={index === 0}

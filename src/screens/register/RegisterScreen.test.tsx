@@ -6,6 +6,7 @@ import {
   renderSignedInApp,
   startFakeServer,
 } from '../../../dev/jest/renderApp';
+import { openDrawerItem } from '../../../dev/jest/steps';
 import type { Register } from '../../api/register';
 
 const register: Register = {
@@ -44,9 +45,7 @@ function startServer(openRegisters = [register]) {
   }
   async function openRegisterScreen() {
     await renderSignedInApp(owner);
-    // The drawer's opening animation doesn't run in Jest, so its items stay hidden.
-    fireEvent.press(screen.getByText('Register', { includeHiddenElements: true }));
-    await advanceTime();
+    await openDrawerItem('Register');
   }
   return { server, openRegisterScreen };
 }

@@ -8,8 +8,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatIsoDate } from '../../../common/format';
-import { boardApi } from '../../api/board';
+import { formatDateTitle, formatIsoDate } from '../../../common/format';
+import { selectBoard } from '../../api/board';
 import { useGetCurrentRegisterQuery, useGetOpenRegistersQuery } from '../../api/register';
 import {
   Button,
@@ -28,12 +28,9 @@ import {
 import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChange';
 import { getCurrentLanguage } from '../../i18n';
 import { useAppSelector } from '../../store';
-import { formatDayTitle } from './describeRegister';
 import { OpenRegisterSheet } from './OpenRegisterSheet';
 import { RegisterSkeleton } from './RegisterSkeleton';
 import { RegisterView } from './RegisterView';
-
-const selectBoard = boardApi.endpoints.getBoard.select();
 
 /** Prompts the owner to count the newest register that was left open before `dayKey`. */
 function UnclosedRegisterNotice({ dayKey }: { dayKey: string }) {
@@ -55,7 +52,7 @@ function UnclosedRegisterNotice({ dayKey }: { dayKey: string }) {
 export function RegisterScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dayKey = useAppSelector((state) => selectBoard(state).data?.dayKey);
+  const dayKey = useAppSelector((state) => selectBoard(state)?.dayKey);
   const registerQuery = useGetCurrentRegisterQuery({ dayKey });
   useRefetchOnBusinessChange(registerQuery.refetch);
   const register = registerQuery.currentData;
@@ -122,7 +119,7 @@ export function RegisterScreen() {
             <Header
               leading="menu"
               title={t('register.title')}
-              subtitle={dayKey && formatDayTitle(dayKey)}
+              subtitle={dayKey && formatDateTitle(dayKey, getCurrentLanguage())}
             />
           }
           footer={register === null && openButton}

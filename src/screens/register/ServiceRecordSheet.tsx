@@ -3,6 +3,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { joinDetails } from '../../../common/format';
 import { formatAmount, formatMoney } from '../../../common/money';
 import type { ServiceRecord } from '../../api/register';
 import type { Service } from '../../api/services';
@@ -14,7 +15,7 @@ import {
   PaymentMethodPicker,
 } from '../../components/money';
 import { useSubmit } from '../../forms';
-import { joinDetails, MOVEMENT_TILES } from './describeRegister';
+import { MOVEMENT_TILES } from './describeRegister';
 import { FormSheet } from './FormSheet';
 import { useRegisterChange } from './useRegisterChange';
 

@@ -7,11 +7,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 
-import { capitalize, formatIsoDate } from '../../../common/format';
+import { joinDetails } from '../../../common/format';
 import { formatAmount, formatMoney } from '../../../common/money';
 import type { RegisterEdit, RegisterSummary } from '../../api/register';
 import { PAYMENT_METHOD_TILES } from '../../components/money';
-import { getCurrentLanguage } from '../../i18n';
 
 export const MOVEMENT_TILES = {
   ...PAYMENT_METHOD_TILES,
@@ -20,15 +19,6 @@ export const MOVEMENT_TILES = {
   openingFloat: { icon: Coins, tone: 'neutral' },
   countedAmount: { icon: Lock, tone: 'neutral' },
 } as const;
-
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-/** Such as "Sábado, 9 de janeiro". */
-export function formatDayTitle(dayKey: string): string {
-  return capitalize(formatIsoDate(dayKey, getCurrentLanguage()));
-}
 
 /** Such as "Troco 100 + dinheiro 270,50 − sangria 30 − vale 50". */
 export function describeDrawerFormula(register: RegisterSummary, t: TFunction): string {

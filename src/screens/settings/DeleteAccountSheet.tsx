@@ -17,10 +17,9 @@ const deletionSchema = signInSchema.pick({ password: true });
 export function DeleteAccountSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { user, member, business } = useAccount();
+  const { user, business, isOwner } = useAccount();
   const [deleteAccount] = useDeleteAccountMutation();
   const form = useForm({ resolver: zodResolver(deletionSchema), defaultValues: { password: '' } });
-  const isOwner = member?.role === 'owner';
 
   const submitForm = useSubmit(form, async (values) => {
     await deleteAccount(values).unwrap();

@@ -15,7 +15,7 @@ import {
   openDrawerItem,
   pressControl,
   setSwitch,
-} from '../../../dev/jest/settingsSteps';
+} from '../../../dev/jest/steps';
 
 async function openSettings({ isAttendant = false, hasUnsentTicket = false, adapters = {} } = {}) {
   const { server, owner, business } = startFakeServer();

@@ -1,11 +1,11 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import type { BoardQueue } from '../../api/board';
 import type { Business } from '../../api/business';
 import { BusinessLogo, Card, Notice, RowLabel, Text } from '../../components';
+import { QrCode } from '../../components/QrCode';
 import { radius, sizes, spacing, useTheme } from '../../theme';
 
 const QR_SIZE = 208;
@@ -20,14 +20,11 @@ export function QueueQrCard({ business, queue }: { business: Business; queue: Bo
         <RowLabel label={queue.name} hint={business.name} />
       </View>
       <View style={[styles.frame, { backgroundColor: colors.brandTint }]}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('share.qrLabel', { queueName: queue.name })}
-          style={[styles.quietZone, { backgroundColor: colors.white }]}
-        >
-          <QRCode value={queue.publicUrl} size={QR_SIZE} />
-        </View>
+        <QrCode
+          value={queue.publicUrl}
+          label={t('share.qrLabel', { queueName: queue.name })}
+          size={QR_SIZE}
+        />
       </View>
       <Text color="textSecondary" isCentered>
         {t('share.instructions')}
@@ -42,5 +39,4 @@ export function QueueQrCard({ business, queue }: { business: Business; queue: Bo
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   frame: { alignItems: 'center', paddingVertical: spacing.lg, borderRadius: radius.card },
-  quietZone: { padding: spacing.lg, borderRadius: radius.control },
 });

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalize, formatIsoDate } from '../../../common/format';
+import { formatDateTitle } from '../../../common/format';
 import { useAdapters } from '../../adapters';
 import { Header, Pill } from '../../components';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
@@ -21,9 +21,7 @@ export function StatisticsHeader({ date, today, onDateChange }: StatisticsHeader
   const dateStyle = useIsNarrowScreen() ? 'dayMonth' : 'short';
   const year = date.slice(0, 4);
   const label =
-    date === today
-      ? t('statistics.today')
-      : capitalize(formatIsoDate(date, i18n.language, dateStyle));
+    date === today ? t('statistics.today') : formatDateTitle(date, i18n.language, dateStyle);
   return (
     <>
       <Header

@@ -122,7 +122,7 @@ export function StatisticsScreen() {
         renderItem={({ item, index }) => (
           <HistoryRow
             totals={item}
-            currentYear={today.slice(0, 4)}
+            today={today}
             isFirst={index === 0}
             isLast={index === earlierDays.length - 1}
             onPress={showDay}

@@ -26,13 +26,12 @@ const TONES_BY_STATUS = { trial: 'brand', active: 'success', expired: 'warning' 
 /** A whole screen: the subscription's status, what it includes and, for the owner, the purchase. */
 export function Paywall({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
-  const { member, business } = useAccount();
+  const { business, isOwner } = useAccount();
   const subscription = useSubscription();
   if (!subscription || !business) {
     return null;
   }
   const { status } = subscription;
-  const isOwner = member?.role === 'owner';
   return (
     <ScrollScreen header={header} footer={isOwner && status !== 'active' && <PurchaseActions />}>
       <View>

@@ -14,12 +14,12 @@ const NOTICE_DAY_COUNT = 3;
 export function SubscriptionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { member } = useAccount();
+  const { isOwner } = useAccount();
   const subscription = useSubscription();
   const isExpired = subscription?.status === 'expired';
   const isTrialEnding =
     subscription?.status === 'trial' && subscription.remainingDayCount <= NOTICE_DAY_COUNT;
-  if (member?.role !== 'owner' || !(isExpired || isTrialEnding)) {
+  if (!isOwner || !(isExpired || isTrialEnding)) {
     return null;
   }
   const message = isExpired

@@ -8,7 +8,7 @@ import {
   renderSignedInApp,
   startFakeServer,
 } from '../../../dev/jest/renderApp';
-import { listRequestBodies, openDrawerItem } from '../../../dev/jest/settingsSteps';
+import { listRequestBodies, openDrawerItem } from '../../../dev/jest/steps';
 import { billing as releaseBilling } from '../../adapters/native/billing';
 
 const REPORT_ROUTE = 'POST /subscription';

@@ -10,7 +10,7 @@ import { useAccount } from '../../hooks/useAccount';
 
 export function useInviteExpiryLabel(): (invite: Invite) => string {
   const { t, i18n } = useTranslation();
-  const timeZone = useAccount().business?.timezone ?? 'UTC';
+  const { timeZone } = useAccount();
   return ({ expiresAt }) =>
     t('team.invite.expiry', { date: formatDate(expiresAt, timeZone, i18n.language, 'short') });
 }

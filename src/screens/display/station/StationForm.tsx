@@ -15,6 +15,7 @@ import {
   type IssuedTicket,
   type StationSnapshot,
 } from '../../../../common/display';
+import { joinDetails } from '../../../../common/format';
 import {
   Card,
   ChoiceChips,
@@ -27,6 +28,7 @@ import {
 } from '../../../components';
 import { issueStationTicket } from '../../../features/displayMode';
 import { useSubmit } from '../../../forms';
+import { CUSTOMER_NAME_INPUT_PROPS } from '../../../forms/customerInputProps';
 import { customerNameSchema } from '../../../forms/customerSchemas';
 import { useAppDispatch } from '../../../store';
 import { radius, spacing } from '../../../theme';
@@ -97,14 +99,12 @@ export function StationForm({ snapshot, token, onIssued, onIdle }: StationFormPr
           onChange={(value) => form.setValue('queueId', value, { shouldDirty: true })}
         />
       )}
-      <Notice tone="brand" icon={Clock} message={waitParts?.filter(Boolean).join(' · ')} />
+      <Notice tone="brand" icon={Clock} message={waitParts && joinDetails(...waitParts)} />
       <FormTextField
         control={control}
         name="name"
         label={t('display.station.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...CUSTOMER_NAME_INPUT_PROPS}
         enterKeyHint="done"
       />
       <RowGroup>

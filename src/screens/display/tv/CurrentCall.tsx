@@ -9,6 +9,7 @@ import {
   type TvCall,
   type TvSnapshot,
 } from '../../../../common/display';
+import { joinDetails } from '../../../../common/format';
 import { useAdapters } from '../../../adapters';
 import { Icon } from '../../../components';
 import { useTheme } from '../../../theme';
@@ -29,7 +30,7 @@ function CallDetails({ call, queueLabel }: { call: TvCall; queueLabel?: string }
   return (
     <>
       <TvText variant="section" size={1.5} weight="800" color="onHeader" isCentered>
-        {[caption, queueLabel].filter(Boolean).join(' · ')}
+        {joinDetails(caption, queueLabel)}
       </TvText>
       <TvText size={10.5} color="onHeader" isCentered adjustsFontSizeToFit>
         {call.code}

@@ -9,7 +9,7 @@ import {
   type TvQueue,
   type TvSnapshot,
 } from '../../../../common/display';
-import { formatTime } from '../../../../common/format';
+import { formatTime, joinDetails } from '../../../../common/format';
 import { Divider } from '../../../components';
 import type { ColorRole } from '../../../theme';
 import { TvText, UnitContext } from './scale';
@@ -52,10 +52,10 @@ export function NextTickets({ snapshot, queue }: { snapshot: TvSnapshot; queue?:
   const { t } = useTranslation();
   const tickets = queue?.nextTickets ?? [];
   const remainingCount = (queue?.waitingCount ?? 0) - tickets.length;
-  const title = [t('display.tv.next'), queue && getQueueLabel(snapshot, queue.name)];
+  const title = joinDetails(t('display.tv.next'), queue && getQueueLabel(snapshot, queue.name));
   return (
     <TvCard style={styles.fill}>
-      <TvCardTitle title={title.filter(Boolean).join(' · ')} />
+      <TvCardTitle title={title} />
       {tickets.map(({ id, code, name }) => (
         <ListRow
           key={id}

@@ -13,7 +13,7 @@ import { JoinCard } from './JoinCard';
 import { Bookings, NextTickets, RecentCalls } from './Lists';
 import { getUnit, TvText, UnitContext } from './scale';
 import { useCallAnnouncer } from './useCallAnnouncer';
-import { useServerClock } from './useServerClock';
+import { useSnapshotClock } from './useSnapshotClock';
 
 interface TvPanelProps {
   snapshot: TvSnapshot;
@@ -27,7 +27,7 @@ export function TvPanel({ snapshot, isStale, onExit }: TvPanelProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { business, serverTime } = snapshot;
-  const nowMs = useServerClock(serverTime);
+  const nowMs = useSnapshotClock(serverTime);
   const queue = selectFeaturedQueue(snapshot.queues, nowMs);
   useCallAnnouncer(snapshot);
 

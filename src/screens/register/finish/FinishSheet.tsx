@@ -7,7 +7,7 @@ import { setFormErrors } from '../../../api/formErrors';
 import { useGetRegisterStatusQuery, type ServiceRecordFields } from '../../../api/register';
 import { useGetServicesQuery } from '../../../api/services';
 import { getTicketReference, transitionTicketWrite, type Ticket } from '../../../api/tickets';
-import { Button, QueryState, Sheet, Text } from '../../../components';
+import { Button, QueryPlaceholder, Sheet, Text } from '../../../components';
 import { useIsOffline, useServerNow } from '../../../features/connection';
 import { useOutboxWrite } from '../../../features/outbox';
 import { showSavedToast } from '../../../features/outbox/showSavedToast';
@@ -91,7 +91,7 @@ export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): vo
     const title = t('finish.title');
     if (!status || !services) {
       const query = status ? servicesQuery : statusQuery;
-      return { title, content: <QueryState<unknown> query={query}>{() => null}</QueryState> };
+      return { title, content: <QueryPlaceholder query={query} /> };
     }
     if (services.length === 0 || isFreeOfCharge) {
       return {

@@ -8,7 +8,7 @@ import { useAccount } from '../../../hooks/useAccount';
 export function NoServicesNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   return (
     <>
       <Notice

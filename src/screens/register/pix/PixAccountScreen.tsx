@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetRegisterStatusQuery } from '../../../api/register';
-import { Header, QueryState, ScrollScreen } from '../../../components';
+import { Header, QueryPlaceholder, ScrollScreen } from '../../../components';
 import { PixAccountForm } from './PixAccountForm';
 
 export function PixAccountScreen() {
@@ -14,7 +14,7 @@ export function PixAccountScreen() {
   }
   return (
     <ScrollScreen header={header}>
-      <QueryState query={statusQuery}>{() => null}</QueryState>
+      <QueryPlaceholder query={statusQuery} />
     </ScrollScreen>
   );
 }

@@ -6,14 +6,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { formatMoney } from '../../../../common/money';
 import { useAdapters } from '../../../adapters';
 import type { PixAccount } from '../../../api/register';
 import { Button, EmptyState, Text } from '../../../components';
+import { QrCode } from '../../../components/QrCode';
 import { useAccount } from '../../../hooks/useAccount';
-import { radius, spacing, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 import { buildPixPayload } from './pixPayload';
 
 interface PixChargeProps {
@@ -24,10 +24,9 @@ interface PixChargeProps {
 /** The QR code that the customer scans, or the way to set up a key. */
 export function PixCharge({ account, amountCents }: PixChargeProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { clipboard } = useAdapters();
   const navigation = useNavigation();
-  const isOwner = useAccount().member?.role === 'owner';
+  const { isOwner } = useAccount();
   const [copiedPayload, setCopiedPayload] = useState('');
   const editAccount = () => navigation.navigate('PixAccount');
 
@@ -49,14 +48,7 @@ export function PixCharge({ account, amountCents }: PixChargeProps) {
   return (
     <View style={styles.container}>
       <Text variant="display">{amount}</Text>
-      <View
-        accessible
-        role="img"
-        aria-label={t('pix.codeLabel', { amount })}
-        style={[styles.code, { backgroundColor: colors.white }]}
-      >
-        <QRCode value={payload} size={200} />
-      </View>
+      <QrCode value={payload} label={t('pix.codeLabel', { amount })} size={200} />
       <Text variant="hint" color="textSecondary" isCentered>
         {account.merchantName} · {account.key}
       </Text>
@@ -83,6 +75,5 @@ export function PixCharge({ account, amountCents }: PixChargeProps) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.sm },
-  code: { padding: spacing.lg, borderRadius: radius.card },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

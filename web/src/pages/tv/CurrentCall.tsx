@@ -1,5 +1,6 @@
 import { ArrowRight } from 'lucide-preact';
 import { getDestinationScale, getQueueLabel, type TvSnapshot } from '../../../../common/display';
+import { joinDetails } from '../../../../common/format';
 import styles from './CurrentCall.module.css';
 import { messages } from './messages';
 
@@ -14,15 +15,15 @@ export function CurrentCall({ snapshot }: { snapshot: TvSnapshot }) {
     );
   }
   const isCalled = call.state === 'called';
-  const caption = [
+  const caption = joinDetails(
     isCalled ? messages.callingNow : messages.inService,
     getQueueLabel(snapshot, call.queueName),
-  ];
+  );
   // A new key restarts the animation, for a repeated call too.
   const animationKey = recentEvents[recentEvents.length - 1]?.sequence;
   return (
     <section class={styles.hero} role="status">
-      <p class={styles.caption}>{caption.filter(Boolean).join(' · ')}</p>
+      <p class={styles.caption}>{caption}</p>
       <p key={animationKey} class={isCalled ? `${styles.code} ${styles.pulse}` : styles.code}>
         {call.code}
       </p>

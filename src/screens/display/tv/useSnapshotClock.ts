@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Returns the server's time in epoch milliseconds, each second. */
-export function useServerClock(serverTime: string): number {
+export function useSnapshotClock(serverTime: string): number {
   const [nowMs, setNowMs] = useState(() => Date.parse(serverTime));
 
   useEffect(() => {
