@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createAttendant, expect, test, type Owner } from './support';
 import {
   createRegisterOwner,
@@ -7,12 +5,7 @@ import {
   openRegister,
   startService,
 } from './support/register';
-
-/** Presses the board's Finish, and returns the sheet that opens. */
-async function openFinishSheet(app: Page) {
-  await app.getByRole('button', { name: 'Finish', exact: true }).click();
-  return app.getByRole('dialog');
-}
+import { openFinishSheet } from './support/screens';
 
 async function listPayments(owner: Owner): Promise<string[]> {
   const { serviceRecords } = await getCurrentRegister(owner);

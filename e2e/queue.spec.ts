@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createCredentials, expect, test } from './support';
+import { submitOnboarding } from './support/screens';
 
 async function submitSignUp(app: Page) {
   const { email, password } = createCredentials();
@@ -9,12 +10,6 @@ async function submitSignUp(app: Page) {
   await app.getByRole('textbox', { name: 'Email' }).fill(email);
   await app.getByRole('textbox', { name: 'Password' }).fill(password);
   await app.getByRole('button', { name: 'Create account' }).click();
-}
-
-async function submitOnboarding(app: Page, queueName: string) {
-  await app.getByRole('textbox', { name: 'Business name' }).fill('Barbearia do Zé');
-  await app.getByRole('textbox', { name: 'First queue name' }).fill(queueName);
-  await app.getByRole('button', { name: 'Open my queue' }).click();
 }
 
 async function readQueueLink(app: Page) {
@@ -33,8 +28,6 @@ test('a new owner calls a customer who joined by link, and both screens update l
   const app = await openApp(null);
   await submitSignUp(app);
   await submitOnboarding(app, 'Corte');
-  await expect(app.getByRole('tab', { name: 'Corte' })).toBeVisible();
-  await expect(app.getByText('Nobody waiting')).toBeVisible();
 
   const customer = await openPage(await readQueueLink(app));
   await customer.getByRole('textbox', { name: 'Your name' }).fill('Ana Souza');

@@ -37,3 +37,8 @@ export function joinQueue(
 export function callNextTicket(owner: Owner, queue = owner.queue): Promise<Schemas['Ticket']> {
   return owner.api.post(`/queues/${queue.id}/call-next`, { servicePointId: owner.servicePoint.id });
 }
+
+/** The open tickets of the owner's first queue. Waiting ones come last, in call order. */
+export function listTickets(owner: Owner): Promise<Schemas['Ticket'][]> {
+  return owner.api.get(`/queues/${owner.queue.id}/tickets`);
+}
