@@ -501,7 +501,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Business'
+                $ref: '#/components/schemas/BusinessDetail'
           description: ''
         4XX:
           content:
@@ -533,7 +533,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Business'
+                $ref: '#/components/schemas/BusinessDetail'
           description: ''
         4XX:
           content:
@@ -608,7 +608,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Business'
+                $ref: '#/components/schemas/BusinessDetail'
           description: ''
         4XX:
           content:
@@ -628,7 +628,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Business'
+                $ref: '#/components/schemas/BusinessDetail'
           description: ''
         4XX:
           content:
@@ -1259,7 +1259,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Business'
+                $ref: '#/components/schemas/BusinessDetail'
           description: ''
         4XX:
           content:
@@ -3386,6 +3386,9 @@ components:
           - null
           type: string
           nullable: true
+        businessId:
+          type: string
+          format: uuid
         queueId:
           type: string
           format: uuid
@@ -3433,6 +3436,7 @@ components:
           description: The customer's own page.
       required:
       - bookingUrl
+      - businessId
       - customerName
       - dayKey
       - durationMin
@@ -3543,6 +3547,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        businessId:
+          type: string
+          format: uuid
+          readOnly: true
         date:
           type: string
           format: date
@@ -3551,6 +3559,7 @@ components:
           nullable: true
           maxLength: 80
       required:
+      - businessId
       - date
       - id
     BlockedDateRequest:
@@ -3572,6 +3581,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        businessId:
+          type: string
+          format: uuid
+          readOnly: true
         date:
           type: string
           format: date
@@ -3586,6 +3599,7 @@ components:
           description: The date's uncancelled bookings.
       required:
       - appointments
+      - businessId
       - date
       - id
     BoardQueue:
@@ -3727,6 +3741,53 @@ components:
       - name
       - nearTurnThreshold
       - openingHours
+      - subscription
+      - timezone
+      - voiceOn
+    BusinessDetail:
+      type: object
+      properties:
+        name:
+          type: string
+          description: Empty until the owner finishes onboarding.
+        colorHex:
+          type: string
+        logoUrl:
+          type: string
+          nullable: true
+        timezone:
+          type: string
+        nearTurnThreshold:
+          type: integer
+        displayCodesOnly:
+          type: boolean
+          description: The TV shows and speaks no name.
+        id:
+          type: string
+          format: uuid
+        modules:
+          $ref: '#/components/schemas/Modules'
+        voiceOn:
+          type: boolean
+        openingHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningHours'
+        subscription:
+          $ref: '#/components/schemas/Subscription'
+        ownerUid:
+          type: string
+          format: uuid
+      required:
+      - colorHex
+      - displayCodesOnly
+      - id
+      - logoUrl
+      - modules
+      - name
+      - nearTurnThreshold
+      - openingHours
+      - ownerUid
       - subscription
       - timezone
       - voiceOn
@@ -4026,6 +4087,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        businessId:
+          type: string
+          format: uuid
+          readOnly: true
         groupId:
           type: string
           format: uuid
@@ -4054,6 +4119,7 @@ components:
           format: date
       required:
       - amountCents
+      - businessId
       - description
       - dueDate
       - firstDue
@@ -5084,6 +5150,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        businessId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           maxLength: 40
@@ -5102,11 +5172,24 @@ components:
         isPaused:
           type: boolean
           readOnly: true
+        dayKey:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: The business day of the latest ticket.
+        nextNumber:
+          type: integer
+          readOnly: true
+          description: The number of the next regular ticket on `dayKey`.
       required:
+      - businessId
+      - dayKey
       - id
       - isPaused
       - letter
       - name
+      - nextNumber
       - order
       - publicSlug
       - publicUrl
@@ -5206,6 +5289,9 @@ components:
           - open
           - closed
           type: string
+        businessId:
+          type: string
+          format: uuid
         openedAt:
           type: string
           format: date-time
@@ -5255,6 +5341,7 @@ components:
           description: Newest first.
       required:
       - advanceCents
+      - businessId
       - cashMoves
       - closedAt
       - countedCents
@@ -5369,6 +5456,9 @@ components:
           - open
           - closed
           type: string
+        businessId:
+          type: string
+          format: uuid
         openedAt:
           type: string
           format: date-time
@@ -5401,6 +5491,7 @@ components:
           description: Counted - expected.
       required:
       - advanceCents
+      - businessId
       - closedAt
       - countedCents
       - dayKey
@@ -5435,6 +5526,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        businessId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           maxLength: 40
@@ -5447,6 +5542,7 @@ components:
           maximum: 720
           minimum: 1
       required:
+      - businessId
       - durationMin
       - id
       - name
@@ -5458,10 +5554,15 @@ components:
           type: string
           format: uuid
           readOnly: true
+        businessId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           maxLength: 40
       required:
+      - businessId
       - id
       - name
     ServicePointRequest:

@@ -11,8 +11,10 @@ export class FakeAgenda {
   readonly services: Schemas['Service'][] = [];
   private readonly appointments: Schemas['Appointment'][] = [];
 
+  constructor(private readonly businessId: string) {}
+
   addService(body: Schemas['ServiceRequest']): Schemas['Service'] {
-    const service = { ...body, id: randomUUID() };
+    const service = { ...body, id: randomUUID(), businessId: this.businessId };
     this.services.push(service);
     return service;
   }
@@ -43,6 +45,7 @@ export class FakeAgenda {
     const appointment: Schemas['Appointment'] = {
       ...body,
       id,
+      businessId: this.businessId,
       queueName: 'Corte',
       serviceName: service.name,
       phone: body.phone ?? null,

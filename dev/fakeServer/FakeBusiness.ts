@@ -24,20 +24,22 @@ const getNow = () => new Date().toISOString();
 
 /** One business with one queue, always open. */
 export class FakeBusiness {
+  readonly id: string = randomUUID();
   readonly queueId: string = randomUUID();
   readonly servicePoints = [1, 2].map((number) => ({
     id: randomUUID(),
+    businessId: this.id,
     name: `Cadeira ${number}`,
   }));
   readonly notices = new FakeNotices((id) =>
     this.saveTicket({ ...this.getTicket(id, undefined), nearNotified: true }),
   );
-  readonly agenda = new FakeAgenda();
-  readonly finances = new FakeFinances();
+  readonly agenda = new FakeAgenda(this.id);
+  readonly finances = new FakeFinances(this.id);
   readonly tickets = new Map<string, Ticket>();
   isPaused = false;
   settings: Schemas['Business'] = {
-    id: randomUUID(),
+    id: this.id,
     name: 'Barbearia Aurora',
     colorHex: '#c2410c',
     logoUrl: null,

@@ -10,6 +10,8 @@ export class FakeFinances {
   register: Schemas['Register'] | undefined;
   private readonly expenses: Schemas['Expense'][] = [];
 
+  constructor(private readonly businessId: string) {}
+
   getRegister(): Schemas['Register'] {
     if (!this.register) {
       throw new HttpError(404, 'register_not_open');
@@ -24,6 +26,7 @@ export class FakeFinances {
     this.register = {
       ...opening,
       id: randomUUID(),
+      businessId: this.businessId,
       state: 'open',
       openedAt: new Date().toISOString(),
       closedAt: null,
@@ -69,7 +72,14 @@ export class FakeFinances {
   addExpense(body: Schemas['ExpenseCreateRequest']): Schemas['Expense'] | undefined {
     const { id: groupId = randomUUID(), amountCents: totalCents } = body;
     const instalments = planInstalments(totalCents, body.instalments, body.firstDue).map(
-      (instalment) => ({ ...body, ...instalment, id: randomUUID(), groupId, totalCents }),
+      (instalment) => ({
+        ...body,
+        ...instalment,
+        id: randomUUID(),
+        businessId: this.businessId,
+        groupId,
+        totalCents,
+      }),
     );
     this.expenses.push(...instalments);
     return instalments[0];

@@ -3,7 +3,8 @@ import type { OutboxWrite } from '../features/outbox';
 import { baseApi } from './baseApi';
 import type { ApiRequest } from './client';
 
-export type Expense = Schemas['Expense'];
+/** Without `businessId`, which an expense that waits in the outbox lacks. */
+export type Expense = Omit<Schemas['Expense'], 'businessId'>;
 export type MonthSummary = Schemas['MonthSummary'];
 
 /** Both queries take a month as `YYYY-MM`. */

@@ -25,6 +25,7 @@ class AgendaDay:
 @dataclass(frozen=True)
 class BlockedDayDetails:
     id: UUID
+    business_id: UUID
     date: date
     reason: str
     appointments: list[Appointment]
@@ -110,6 +111,8 @@ def list_blocked_day_details(
         load_appointments(business, appointments.filter(cancelled_at__isnull=True))
     )
     return [
-        BlockedDayDetails(day.id, day.date, day.reason, appointments_by_day[day.date])
+        BlockedDayDetails(
+            day.id, day.business_id, day.date, day.reason, appointments_by_day[day.date]
+        )
         for day in blocked_days
     ]

@@ -41,6 +41,7 @@ class AppointmentSummarySerializer(RowSerializer):
 
 
 class AppointmentSerializer(AppointmentSummarySerializer):
+    business_id = serializers.UUIDField()
     queue_id = serializers.UUIDField()
     service_id = serializers.UUIDField()
     phone = serializers.CharField(allow_null=True)
@@ -113,6 +114,7 @@ class SlotSerializer(serializers.Serializer[Any]):
 
 class BlockedDateSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
+    business_id = serializers.UUIDField(read_only=True)
     date = BoundedDateField()
     reason = SingleLineField(max_length=80, required=False, allow_blank=True, allow_null=True)
 

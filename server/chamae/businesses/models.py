@@ -32,6 +32,10 @@ class Business(BaseModel):
     def logo_url(self) -> str | None:
         return f"{settings.PUBLIC_URL}{self.logo.url}" if self.logo else None
 
+    @property
+    def owner(self) -> "Member":
+        return self.members.get(role=Role.OWNER)
+
 
 class Role(models.TextChoices):
     OWNER = "owner"

@@ -104,6 +104,11 @@ class BusinessSerializer(PublicBusinessSerializer):
     subscription = SubscriptionSerializer(source="*")
 
 
+# `owner_uid` costs a query, so the snapshots of the event stream leave it out.
+class BusinessDetailSerializer(BusinessSerializer):
+    owner_uid = serializers.UUIDField(source="owner.id")
+
+
 class BusinessUpdateSerializer(serializers.Serializer[Any]):
     name = NameField(max_length=60)
     color_hex = serializers.RegexField(r"^#[0-9a-fA-F]{6}$")
@@ -191,11 +196,13 @@ class InviteAcceptSerializer(serializers.Serializer[Any]):
 
 class ServicePointSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
+    business_id = serializers.UUIDField(read_only=True)
     name = NameField()
 
 
 class ServiceSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(read_only=True)
+    business_id = serializers.UUIDField(read_only=True)
     name = NameField()
     price_cents = CentsField()
     duration_min = serializers.IntegerField(min_value=1, max_value=720)

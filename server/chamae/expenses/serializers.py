@@ -21,6 +21,7 @@ class ExpenseDetailsSerializer(serializers.Serializer[Any]):
 
 class ExpenseSerializer(ExpenseDetailsSerializer):
     id = serializers.UUIDField(read_only=True)
+    business_id = serializers.UUIDField(read_only=True)
     group_id = serializers.UUIDField(read_only=True)
     amount_cents = CentsField(min_value=1, help_text="The amount of this instalment.")
     total_cents = serializers.IntegerField(

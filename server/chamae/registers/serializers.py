@@ -90,6 +90,7 @@ class RegisterReferenceSerializer(serializers.Serializer[Any]):
 
 
 class RegisterSummarySerializer(RegisterReferenceSerializer):
+    business_id = serializers.UUIDField()
     opened_at = serializers.DateTimeField(source="created_at")
     closed_at = serializers.DateTimeField(allow_null=True)
     edited = serializers.BooleanField(help_text="Whether anything changed after closing.")

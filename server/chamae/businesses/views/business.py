@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from chamae.businesses.access import ALL_STAFF, OWNER_ONLY, StaffView
 from chamae.businesses.models import Business
 from chamae.businesses.serializers import (
-    BusinessSerializer,
+    BusinessDetailSerializer,
     BusinessUpdateSerializer,
     SubscriptionReportSerializer,
     SubscriptionSerializer,
@@ -21,7 +21,7 @@ from chamae.core.views import ApiView, parse_body
 
 
 def render_business(view: ApiView, business_id: UUID) -> Any:
-    return BusinessSerializer(Business.objects.get(id=business_id)).data
+    return BusinessDetailSerializer(Business.objects.get(id=business_id)).data
 
 
 def render_subscription(view: StaffView, resource_id: UUID) -> Any:
@@ -31,16 +31,16 @@ def render_subscription(view: StaffView, resource_id: UUID) -> Any:
 class BusinessView(StaffView):
     roles_by_method = {"GET": ALL_STAFF, "PATCH": OWNER_ONLY}
 
-    @extend_schema(responses=BusinessSerializer)
+    @extend_schema(responses=BusinessDetailSerializer)
     def get(self, request: Request) -> Response:
-        return Response(BusinessSerializer(self.business).data)
+        return Response(BusinessDetailSerializer(self.business).data)
 
-    @extend_schema(request=BusinessUpdateSerializer, responses=BusinessSerializer)
+    @extend_schema(request=BusinessUpdateSerializer, responses=BusinessDetailSerializer)
     @idempotent(render_business)
     def patch(self, request: Request) -> Response:
         """Errors: invalid_timezone, lunch_incomplete, lunch_outside_hours, overlapping_hours."""
         update_business(business=self.business, **parse_body(request, BusinessUpdateSerializer))
-        return Response(BusinessSerializer(self.business).data)
+        return Response(BusinessDetailSerializer(self.business).data)
 
 
 class SubscriptionView(StaffView):

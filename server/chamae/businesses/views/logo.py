@@ -10,7 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chamae.businesses.access import OWNER_ONLY, StaffView
-from chamae.businesses.serializers import BusinessSerializer, LogoUploadSerializer
+from chamae.businesses.serializers import BusinessDetailSerializer, LogoUploadSerializer
 from chamae.businesses.services.settings import set_logo
 from chamae.core.parsers import BoundedJSONParser
 from chamae.core.views import parse_body
@@ -26,18 +26,18 @@ class LogoView(StaffView):
     roles_by_method = {"PUT": OWNER_ONLY, "DELETE": OWNER_ONLY}
     parser_classes = [UploadJSONParser]
 
-    @extend_schema(request=LogoUploadSerializer, responses=BusinessSerializer)
+    @extend_schema(request=LogoUploadSerializer, responses=BusinessDetailSerializer)
     def put(self, request: Request) -> Response:
         """Replace the logo. Errors: invalid_image, image_too_large, request_too_large."""
         image_bytes = parse_body(request, LogoUploadSerializer)["image_base64"]
         set_logo(business=self.business, image_bytes=image_bytes)
-        return Response(BusinessSerializer(self.business).data)
+        return Response(BusinessDetailSerializer(self.business).data)
 
-    @extend_schema(responses={200: BusinessSerializer})
+    @extend_schema(responses={200: BusinessDetailSerializer})
     def delete(self, request: Request) -> Response:
         """Remove the logo."""
         set_logo(business=self.business, image_bytes=None)
-        return Response(BusinessSerializer(self.business).data)
+        return Response(BusinessDetailSerializer(self.business).data)
 
 
 @require_safe

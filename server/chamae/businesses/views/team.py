@@ -11,7 +11,7 @@ from chamae.accounts.views import UserView
 from chamae.businesses.access import OWNER_ONLY, StaffView
 from chamae.businesses.models import Member
 from chamae.businesses.serializers import (
-    BusinessSerializer,
+    BusinessDetailSerializer,
     InviteAcceptSerializer,
     InviteSerializer,
     TeamMemberSerializer,
@@ -75,9 +75,11 @@ class InviteView(StaffView):
 class InviteAcceptView(UserView):
     throttle_classes = [AccountChangeThrottle]
 
-    @extend_schema(request=InviteAcceptSerializer, responses=BusinessSerializer)
+    @extend_schema(request=InviteAcceptSerializer, responses=BusinessDetailSerializer)
     @idempotent(render_business)
     def post(self, request: Request) -> Response:
         """Join a business as an attendant. Errors: invalid_invite, already_member."""
         body = parse_body(request, InviteAcceptSerializer)
-        return Response(BusinessSerializer(membership.accept_invite(user=self.user, **body)).data)
+        return Response(
+            BusinessDetailSerializer(membership.accept_invite(user=self.user, **body)).data
+        )
