@@ -85,6 +85,8 @@ def _list_recent_calls(queue_ids: Sequence[UUID]) -> list[Call]:
 
 
 def _to_waiting_ticket(ticket: Ticket) -> WaitingTicket:
+    is_booking = ticket.source == TicketSource.BOOKING
+    appointment = getattr(ticket, "appointment", None) if is_booking else None
     return WaitingTicket(
         id=ticket.id,
         queue_id=ticket.queue_id,
@@ -93,4 +95,5 @@ def _to_waiting_ticket(ticket: Ticket) -> WaitingTicket:
         priority=ticket.priority,
         scheduled_at=ticket.scheduled_at,
         checked_in_at=ticket.checked_in_at,
+        duration_minutes=appointment.duration_min if appointment else None,
     )

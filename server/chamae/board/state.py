@@ -18,7 +18,11 @@ from chamae.appointments.services.tickets import is_ticket_due, issue_due_ticket
 from chamae.board.bookings import list_upcoming_bookings
 from chamae.board.estimates import load_wait_estimates
 from chamae.board.recent_events import RecentEvent, list_recent_events
-from chamae.businesses.availability import Availability, get_business_availability
+from chamae.businesses.availability import (
+    Availability,
+    AvailabilityStatus,
+    get_business_availability,
+)
 from chamae.businesses.models import Business, ServicePoint
 from chamae.businesses.schedule import get_day_key, get_last_closed_day_key
 from chamae.businesses.services.catalog import filter_active_items
@@ -151,13 +155,15 @@ def _list_open_tickets(queues: list[Queue]) -> list[Ticket]:
 
 def _set_estimates(board: BoardState) -> None:
     waiting_tickets = [ticket for state in board.queues for ticket in state.waiting_tickets]
+    # The bookings of a blocked day get no ticket.
+    is_blocked = board.availability.status == AvailabilityStatus.DAY_BLOCKED
     estimates = load_wait_estimates(
         business=board.business,
         now=board.server_time,
         queue_ids=[state.queue.id for state in board.queues],
         service_point_ids={service_point.id for service_point in board.service_points},
         waiting_tickets=waiting_tickets,
-        upcoming_bookings=list_upcoming_bookings(board.today_appointments),
+        upcoming_bookings=[] if is_blocked else list_upcoming_bookings(board.today_appointments),
     )
     for state in board.queues:
         state.estimate = estimates.by_queue_id.get(state.queue.id)

@@ -8,6 +8,8 @@ from statistics import fmean
 from .inputs import BusinessState, Call, WaitingTicket, get_minutes_between
 
 MIN_ARRIVAL_COUNT = 10
+# Arrivals over a shorter period are a burst, such as the line at opening time, and not a rate.
+MIN_OBSERVED_MINUTES = 120
 # A longer interval between two arrivals means that the business was closed.
 MAX_ARRIVAL_INTERVAL_MINUTES = 180
 
@@ -24,7 +26,7 @@ def get_priority_arrival_rates(state: BusinessState) -> dict[Hashable, float]:
         for newer, older in pairwise(ages)
         if older - newer <= MAX_ARRIVAL_INTERVAL_MINUTES
     ]
-    if len(intervals) < MIN_ARRIVAL_COUNT or not any(intervals):
+    if len(intervals) < MIN_ARRIVAL_COUNT or sum(intervals) < MIN_OBSERVED_MINUTES:
         return {}
 
     rate = 1 / fmean(intervals)

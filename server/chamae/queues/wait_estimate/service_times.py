@@ -8,6 +8,8 @@ from statistics import fmean, median
 from .inputs import BusinessState, Call, get_minutes_between
 
 MIN_SAMPLE_COUNT = 5
+# Calls with a shorter mean come from somebody trying the buttons, and measure no service.
+MIN_MEAN_CALL_MINUTES = 0.5
 # A duration above this multiple of the median is a ticket that staff finished late.
 OUTLIER_FACTOR = 4
 # A longer interval between two calls is an absence, not a turnaround.
@@ -93,7 +95,8 @@ def measure_service_times(calls: Sequence[Call], turnaround: Duration) -> Servic
             samples.append(get_minutes_between(call.called_at, call.ended_at))
     if len(served_minutes) < MIN_SAMPLE_COUNT:
         return None
-    return ServiceTimes(served_minutes, no_show_minutes, turnaround)
+    times = ServiceTimes(served_minutes, no_show_minutes, turnaround)
+    return times if times.per_call.mean >= MIN_MEAN_CALL_MINUTES else None
 
 
 def measure_turnaround(calls: Sequence[Call]) -> Duration:
