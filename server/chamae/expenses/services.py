@@ -63,7 +63,7 @@ def update_expense_group(*, business: Business, group_id: UUID, **changes: Any) 
         rebuilt = _build_group(
             business, group_id, total_cents, instalment_count, first_due, details
         )
-        _carry_identities(expenses, rebuilt)
+        _reuse_instalment_ids(expenses, rebuilt)
         expenses = rebuilt
     for expense in expenses:
         if expense.first_due != first_due:
@@ -109,14 +109,25 @@ def delete_expense(*, business: Business, expense_id: UUID) -> None:
 def copy_fixed_expenses(*, business: Business, month: date) -> None:
     """Copy the previous month's fixed expenses into `month`. A repeat copies nothing twice."""
     lock_business(business)
+    sources = list_copyable_expenses(business, month)
+    origins = business.expenses.in_bulk(
+        [source.source_id for source in sources if source.source_id]
+    )
     copies = []
-    for source in list_copyable_expenses(business, month):
+    for source in sources:
         details = _get_details(source) | {"source_id": source.id}
-        due_date = add_months(source.due_date, 1)
+        due_date = _get_copy_due_date(source, origins.get(source.source_id))
         copies += _build_group(business, uuid.uuid4(), source.amount_cents, 1, due_date, details)
     Expense.objects.bulk_create(copies)
     _check_month_limit(business, month)
     publish_change(business.id)
+
+
+def _get_copy_due_date(source: Expense, origin: Expense | None) -> date:
+    """`origin` is what `source` was copied from. It has the day that a short month clamped."""
+    if origin and add_months(origin.due_date, 1) == source.due_date:
+        return add_months(origin.due_date, 2)
+    return add_months(source.due_date, 1)
 
 
 def _build_group(
@@ -147,7 +158,7 @@ def _build_group(
     ]
 
 
-def _carry_identities(old_expenses: list[Expense], new_expenses: list[Expense]) -> None:
+def _reuse_instalment_ids(old_expenses: list[Expense], new_expenses: list[Expense]) -> None:
     """Reuse each instalment number's id, which another device's pending edit may refer to."""
     old_by_number = {expense.instalment_no: expense for expense in old_expenses}
     for expense in new_expenses:

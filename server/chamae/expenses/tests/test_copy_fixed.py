@@ -63,3 +63,24 @@ def test_two_devices_copying_together_copy_once(owner_client, business):
     run_in_parallel([lambda: copy_into_february(owner_client)] * 2)
 
     assert list_february(owner_client) == [("Aluguel", 10000, "2027-02-05")]
+
+
+@pytest.mark.parametrize("day", [28, 30, 31])
+def test_copy_of_a_clamped_copy_returns_to_the_original_day(owner_client, business, day):
+    create_expense(business, f"2027-01-{day}")
+    copy_into_february(owner_client)
+
+    owner_client.post("/expenses/copy-fixed", {"month": "2027-03"})
+
+    assert owner_client.get("/expenses?month=2027-03").json()[0]["dueDate"] == f"2027-03-{day}"
+
+
+def test_copy_of_an_edited_copy_keeps_the_edited_day(owner_client, business):
+    create_expense(business, "2027-01-31")
+    copy_into_february(owner_client)
+    [copy] = owner_client.get("/expenses?month=2027-02").json()
+    owner_client.patch(f"/expenses/{copy['id']}", {"dueDate": "2027-02-10"})
+
+    owner_client.post("/expenses/copy-fixed", {"month": "2027-03"})
+
+    assert owner_client.get("/expenses?month=2027-03").json()[0]["dueDate"] == "2027-03-10"
