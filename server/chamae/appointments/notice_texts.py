@@ -1,6 +1,7 @@
 """What staff are told when a customer books or cancels by link."""
 
 from chamae.appointments.models import Appointment
+from chamae.core.names import extract_first_name
 from chamae.notifications.models import Language
 from chamae.notifications.services import NoticeText
 
@@ -18,7 +19,8 @@ def _build_texts(
 ) -> dict[Language, NoticeText]:
     start = appointment.start.astimezone(appointment.business.zone)
     # A notice shows on a locked screen, so it holds no surname.
-    subject = f"{appointment.customer_name.partition(' ')[0]} · {appointment.service.name}"
+    first_name = extract_first_name(appointment.customer_name)
+    subject = " · ".join(filter(None, [first_name, appointment.service.name]))
     return {
         Language.PORTUGUESE: NoticeText(portuguese_title, f"{subject} · {start:%d/%m às %H:%M}"),
         Language.ENGLISH: NoticeText(english_title, f"{subject} · {start:%b %d at %H:%M}"),

@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from datetime import datetime
 from typing import NamedTuple
 
@@ -46,7 +46,9 @@ def save_subscription(
     subscriptions.filter(id__in=excess).delete()
 
 
-def delete_subscriptions(*, notify_tokens: Iterable[str]) -> None:
+def delete_subscriptions(*, notify_tokens: Collection[str]) -> None:
+    """Delete the tokens' subscriptions and their undelivered notices."""
+    PendingNotice.objects.filter(notify_token__in=notify_tokens).delete()
     PushSubscription.objects.filter(notify_token__in=notify_tokens).delete()
 
 

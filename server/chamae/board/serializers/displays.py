@@ -1,6 +1,5 @@
 """What a TV or a station receives. A customer's name appears only through `FirstNameField`."""
 
-import re
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -10,10 +9,8 @@ from chamae.board.serializers.snapshots import QueueSummarySerializer, SnapshotS
 from chamae.board.state import QueueState
 from chamae.board.tv_panel import TvPanel
 from chamae.businesses.serializers import PublicBusinessSerializer
+from chamae.core.names import extract_first_name
 from chamae.queues.models import TicketState
-
-# "Dona" and "Seu" precede a first name. A digit or "@" starts a phone number or an email domain.
-FIRST_NAME_PATTERN = re.compile(r"(?:(?:dona|seu) )?[^\s\d,(@]+", re.IGNORECASE)
 
 
 @extend_schema_field(serializers.CharField(allow_null=True))
@@ -22,8 +19,7 @@ class FirstNameField(serializers.Field[str, Any, str | None, Any]):
 
     def to_representation(self, value: str) -> str | None:
         panel: TvPanel = self.context["panel"]
-        match = FIRST_NAME_PATTERN.match(value)
-        return match[0] if match and not panel.board.business.display_codes_only else None
+        return None if panel.board.business.display_codes_only else extract_first_name(value)
 
 
 class TvBusinessSerializer(PublicBusinessSerializer):

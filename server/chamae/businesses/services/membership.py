@@ -18,6 +18,7 @@ from chamae.businesses.services.settings import delete_logo_on_commit, lock_busi
 from chamae.businesses.subscription import TRIAL_DURATION
 from chamae.core.changes import publish_change
 from chamae.core.errors import ConflictError, FieldError
+from chamae.notifications.services import delete_subscriptions
 
 FIRST_SERVICE_POINT_NAME = "Balcão"
 INVITE_LIFETIME = timedelta(days=7)
@@ -115,6 +116,9 @@ def delete_account(*, user: User, password: str) -> None:
     verify_password(user=user, password=password, field_name="password")
     member = find_member(user)
     if member and member.role == Role.OWNER:
+        # Before the locks, because a ticket's subscription is written before its queue is locked.
+        ticket_tokens = member.business.queues.values_list("tickets__notify_token", flat=True)
+        delete_subscriptions(notify_tokens=ticket_tokens)
         _lock_business_records(member.business)
         delete_logo_on_commit(member.business)
         delete_member_subscriptions(members=member.business.members.all())

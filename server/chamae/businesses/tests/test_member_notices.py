@@ -1,13 +1,14 @@
 from datetime import timedelta
 
 import pytest
+from django.utils import timezone
 
 from chamae.businesses.services.notices import notify_members
 from chamae.notifications.models import Language, PendingNotice, PushSubscription
 from chamae.notifications.services import NoticeText
 from chamae.notifications.tasks import deliver_pending_notices
 from tests.support.clients import create_client
-from tests.support.factories import PASSWORD, MemberFactory
+from tests.support.factories import PASSWORD, MemberFactory, create_ticket
 from tests.support.push import Browser
 
 # Tasks are published on commit.
@@ -111,3 +112,21 @@ def test_deleting_the_account_deletes_the_subscriptions_of_all_members(attendant
     owner_client.post("/auth/delete-account", {"password": PASSWORD})
 
     assert not PushSubscription.objects.exists()
+
+
+def test_deleting_the_account_deletes_the_subscriptions_of_tickets(owner_client, queue):
+    Browser().subscribe(create_ticket(queue).notify_token)
+
+    owner_client.post("/auth/delete-account", {"password": PASSWORD})
+
+    assert not PushSubscription.objects.exists()
+
+
+def test_deleting_the_account_deletes_undelivered_notices(owner, owner_client):
+    PendingNotice.objects.create(
+        notify_token=subscribe_member(owner), body="Ana, 14:00", next_attempt_at=timezone.now()
+    )
+
+    owner_client.post("/auth/delete-account", {"password": PASSWORD})
+
+    assert not PendingNotice.objects.exists()
