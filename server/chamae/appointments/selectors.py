@@ -7,9 +7,8 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from chamae.appointments.models import Appointment
-from chamae.businesses.models import BlockedDay, Business, Service
+from chamae.businesses.models import BlockedDay, Business
 from chamae.businesses.schedule import ONE_DAY, Shift, get_shift, to_instant
-from chamae.businesses.services.catalog import filter_active_items
 
 RELATED_NAMES = ("queue", "service", "series", "ticket")
 
@@ -69,10 +68,6 @@ def get_appointment(business: Business, appointment_id: UUID) -> Appointment:
     appointment = get_object_or_404(appointments, id=appointment_id)
     appointment.business = appointment.queue.business = business
     return appointment
-
-
-def get_active_service(business: Business, service_id: UUID) -> Service:
-    return get_object_or_404(filter_active_items(Service, business), id=service_id)
 
 
 def group_by_day(appointments: list[Appointment]) -> defaultdict[date, list[Appointment]]:

@@ -30,6 +30,10 @@ class Availability:
     resumes_at: datetime | None = None
 
 
+def is_day_blocked(business: Business, day_key: date) -> bool:
+    return business.blocked_days.filter(date=day_key).exists()
+
+
 def get_business_availability(business: Business, now: datetime) -> Availability:
     day_key = get_day_key(business, now)
     blocked_days = business.blocked_days.filter(date__gte=day_key)

@@ -6,6 +6,7 @@ from rest_framework import serializers
 from chamae.appointments.booking_options import DayStatus
 from chamae.appointments.models import Appointment
 from chamae.appointments.serializers import AppointmentSummarySerializer
+from chamae.businesses.availability import is_day_blocked
 from chamae.businesses.serializers import PublicBusinessSerializer, ServiceSerializer
 
 
@@ -33,7 +34,7 @@ class OwnAppointmentSerializer(AppointmentSummarySerializer):
     is_cancellable = serializers.SerializerMethodField()
 
     def get_is_day_blocked(self, appointment: Appointment) -> bool:
-        return appointment.business.blocked_days.filter(date=appointment.day_key).exists()
+        return is_day_blocked(appointment.business, appointment.day_key)
 
     def get_is_cancellable(self, appointment: Appointment) -> bool:
         is_settled = appointment.cancelled_at is not None or appointment.has_been_called

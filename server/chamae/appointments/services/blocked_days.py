@@ -6,11 +6,11 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from chamae.appointments.services.locks import lock_all_queues
 from chamae.businesses.models import BlockedDay, Business
 from chamae.businesses.schedule import get_day_key
 from chamae.core.changes import publish_change
 from chamae.core.errors import ConflictError, FieldError
+from chamae.queues.services.locks import lock_all_queues
 
 MAX_BLOCKED_DAY_COUNT = 400
 

@@ -8,13 +8,17 @@ from django.utils import timezone
 
 from chamae.appointments.models import Appointment, AppointmentSource, Series
 from chamae.appointments.notice_texts import build_booking_texts, build_cancellation_texts
-from chamae.appointments.selectors import get_active_service
 from chamae.appointments.services.locks import lock_appointment
-from chamae.appointments.services.series import filter_later_occurrences, start_series
+from chamae.appointments.services.series import (
+    filter_later_occurrences,
+    start_series,
+    stop_series_at,
+)
 from chamae.appointments.services.tickets import cancel_waiting_ticket
 from chamae.appointments.slots import get_last_public_date, require_slot
-from chamae.businesses.models import Business
+from chamae.businesses.models import Business, Service
 from chamae.businesses.schedule import get_day_key
+from chamae.businesses.services.catalog import get_active_item
 from chamae.businesses.services.notices import notify_members
 from chamae.core.changes import publish_change
 from chamae.core.errors import ConflictError
@@ -41,7 +45,7 @@ def create_appointment(
 ) -> Appointment:
     """Book a slot and, with `recurrence`, the free dates of a series that starts on it."""
     queue = lock_queue(business, queue_id)
-    service = get_active_service(business, service_id)
+    service = get_active_item(Service, business, service_id)
     duration = timedelta(minutes=service.duration_min)
     now = timezone.now()
     last_public_date = get_last_public_date(business, now)
@@ -114,13 +118,6 @@ def release_queue(*, business: Business, queue_id: UUID) -> None:
     if future_appointments.exists():
         raise ConflictError("queue_has_bookings", "The queue has future bookings.")
     Series.objects.filter(queue=queue).update(stop_index=0)
-
-
-def stop_series_at(appointment: Appointment) -> None:
-    """Generate nothing from `appointment` on. An earlier end of the series stays."""
-    series, index = appointment.series, appointment.occurrence_index
-    if series and index is not None and (series.stop_index is None or index < series.stop_index):
-        series.save_changes(stop_index=index, skipped_dates=[])
 
 
 def require_not_called(appointment: Appointment) -> None:

@@ -8,17 +8,18 @@ from django.db import transaction
 from django.utils import timezone
 
 from chamae.appointments.models import Appointment
-from chamae.appointments.selectors import get_active_service
-from chamae.appointments.services.booking import EditScope, require_not_called, stop_series_at
+from chamae.appointments.services.booking import EditScope, require_not_called
 from chamae.appointments.services.locks import lock_appointment
 from chamae.appointments.services.series import (
     filter_later_occurrences,
     restart_series,
     start_series,
+    stop_series_at,
 )
 from chamae.appointments.services.tickets import cancel_waiting_ticket
 from chamae.appointments.slots import require_slot
-from chamae.businesses.models import Business
+from chamae.businesses.models import Business, Service
+from chamae.businesses.services.catalog import get_active_item
 from chamae.core.changes import publish_change
 from chamae.core.errors import ConflictError, FieldError
 from chamae.queues.models import OPEN_STATES, EventType
@@ -63,7 +64,7 @@ def _find_changes(appointment: Appointment, fields: dict[str, Any]) -> dict[str,
     """Return the columns that differ. The duration changes only with the service."""
     duration = appointment.duration
     if fields.get("service_id", appointment.service_id) != appointment.service_id:
-        service = get_active_service(appointment.business, fields["service_id"])
+        service = get_active_item(Service, appointment.business, fields["service_id"])
         duration = timedelta(minutes=service.duration_min)
     columns = {**fields, "end": fields.get("start", appointment.start) + duration}
     return {name: value for name, value in columns.items() if getattr(appointment, name) != value}

@@ -1,6 +1,7 @@
 """Generates the occurrences of recurring bookings. Callers hold the queue's lock."""
 
 from datetime import date, timedelta
+from math import ceil
 from typing import Any
 from uuid import UUID
 
@@ -9,11 +10,11 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from chamae.appointments.models import Appointment, AppointmentSource, Series
-from chamae.appointments.services.locks import lock_all_queues
 from chamae.appointments.slots import load_calendar
 from chamae.businesses.models import Business
 from chamae.businesses.schedule import ONE_DAY, get_day_key, to_instant
 from chamae.core.changes import publish_change
+from chamae.queues.services.locks import lock_all_queues
 
 SERIES_HORIZON = timedelta(days=90)
 
@@ -44,11 +45,23 @@ def restart_series(appointment: Appointment, interval_days: int) -> None:
     if interval_days != series.interval_days:
         # Under another interval an index means another date, so these rows keep only their date.
         filter_later_occurrences(appointment).update(occurrence_index=None)
+        if series.stop_index is not None and series.stop_index > index:
+            remaining_days = (series.stop_index - index) * series.interval_days
+            series.save_changes(stop_index=index + ceil(remaining_days / interval_days))
     series.save_changes(
         **_build_pattern(appointment, index, interval_days),
-        skipped_dates=[day for day in series.skipped_dates if day < appointment.local_date],
+        skipped_dates=_list_earlier_skipped_dates(series, appointment),
     )
     _generate_occurrences(series)
+
+
+def stop_series_at(appointment: Appointment) -> None:
+    """Generate nothing from `appointment` on. An earlier end of the series stays."""
+    series, index = appointment.series, appointment.occurrence_index
+    if series and index is not None and (series.stop_index is None or index < series.stop_index):
+        series.save_changes(
+            stop_index=index, skipped_dates=_list_earlier_skipped_dates(series, appointment)
+        )
 
 
 @transaction.atomic
@@ -58,6 +71,10 @@ def extend_series(*, business: Business, series_id: UUID) -> None:
     series.queue.business = business
     if _generate_occurrences(series):
         publish_change(business.id)
+
+
+def _list_earlier_skipped_dates(series: Series, appointment: Appointment) -> list[date]:
+    return [day for day in series.skipped_dates if day < appointment.local_date]
 
 
 def _build_pattern(appointment: Appointment, index: int, interval_days: int) -> dict[str, Any]:

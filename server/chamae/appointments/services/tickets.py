@@ -10,11 +10,12 @@ from django.utils import timezone
 from chamae.appointments.models import Appointment
 from chamae.appointments.selectors import filter_appointments
 from chamae.appointments.services.locks import lock_appointment
+from chamae.businesses.availability import is_day_blocked
 from chamae.businesses.models import Business
 from chamae.businesses.schedule import get_day_key
 from chamae.core.errors import ConflictError
 from chamae.queues.models import EventType, Queue, TicketSource, TicketState
-from chamae.queues.services.events import save_ticket_change
+from chamae.queues.services.events import forbid_undo, save_ticket_change
 from chamae.queues.services.joining import issue_ticket
 from chamae.queues.services.locks import lock_queue
 
@@ -47,7 +48,7 @@ def issue_due_tickets(*, business: Business, queue_id: UUID | None = None) -> bo
     if queue_id:
         due_appointments = due_appointments.filter(queue_id=queue_id)
     due_queue_ids = set(due_appointments.values_list("queue_id", flat=True))
-    if not due_queue_ids or business.blocked_days.filter(date=today).exists():
+    if not due_queue_ids or is_day_blocked(business, today):
         return False
 
     for due_queue_id in due_queue_ids:
@@ -69,7 +70,7 @@ def check_in_appointment(*, business: Business, appointment_id: UUID) -> Appoint
 
     ticket = appointment.ticket
     if ticket is None:
-        if business.blocked_days.filter(date=appointment.day_key).exists():
+        if is_day_blocked(business, appointment.day_key):
             raise ConflictError("day_blocked", f"{appointment.day_key} is blocked.")
         queue = lock_queue(business, appointment.queue_id)
         _issue_booking_ticket(appointment, queue, checked_in_at=now)
@@ -81,11 +82,14 @@ def check_in_appointment(*, business: Business, appointment_id: UUID) -> Appoint
 
 
 def cancel_waiting_ticket(appointment: Appointment) -> None:
+    """Cancel the ticket if it is waiting. One that has left the queue can't return to it."""
     ticket = appointment.ticket
     if ticket and ticket.state == TicketState.WAITING:
         save_ticket_change(
             ticket, EventType.EDIT, state=TicketState.CANCELLED, finished_at=timezone.now()
         )
+    elif ticket:
+        forbid_undo(ticket)
 
 
 def _issue_booking_ticket(

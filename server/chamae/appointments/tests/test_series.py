@@ -170,3 +170,37 @@ def test_ended_series_is_erased_with_its_last_booking(clock, owner_client, occur
     erase_expired_booking_data()
 
     assert Series.objects.get().customer_name == ""
+
+
+def cancel_following(client, appointment):
+    return client.post(f"/appointments/{appointment.id}/cancel", {"scope": "following"})
+
+
+def test_longer_interval_books_nothing_past_the_end_of_the_series(
+    business, owner_client, occurrences
+):
+    cancel_following(owner_client, occurrences[6])
+
+    edit_following(owner_client, occurrences[0], recurrence=30)
+
+    assert list_active_starts(business) == ["01-09 14:00", "02-08 14:00"]
+
+
+def test_shorter_interval_books_up_to_the_end_of_the_series(business, owner_client, queue, service):
+    first_occurrence = create_booking(queue, service, recurrence=21)
+    cancel_following(owner_client, Appointment.objects.get(occurrence_index=1))
+
+    edit_following(owner_client, first_occurrence, recurrence=7)
+
+    assert list_active_starts(business) == ["01-09 14:00", "01-16 14:00", "01-23 14:00"]
+
+
+def test_ending_a_series_keeps_its_earlier_skipped_dates(owner_client, queue, service):
+    create_booking(queue, service, "2027-01-16 14:00")
+    create_booking(queue, service, "2027-02-06 14:00")
+    create_booking(queue, service, recurrence=7)
+
+    cancel_following(owner_client, Appointment.objects.get(occurrence_index=2))
+
+    first_day = owner_client.get("/appointments?startDate=2027-01-09&endDate=2027-01-09").json()
+    assert first_day[0]["skippedDates"] == ["2027-01-16"]

@@ -189,3 +189,20 @@ def test_deleting_the_owner_account_deletes_bookings(owner_client, queue, servic
     response = owner_client.post("/auth/delete-account", {"password": PASSWORD})
 
     assert (response.status_code, Appointment.objects.count()) == (204, 0)
+
+
+@pytest.mark.parametrize(
+    ("method", "path_suffix", "body"),
+    [("POST", "/cancel", {}), ("PATCH", "", {"start": "2027-01-09T16:00:00-03:00"})],
+)
+def test_no_show_cannot_be_undone_once_its_booking_is_cancelled_or_moved(
+    clock, owner_client, appointment, call_next, method, path_suffix, body
+):
+    clock.move_to(sao_paulo_time("2027-01-09 14:00"))
+    ticket_id = call_next().json()["id"]
+    owner_client.post(f"/tickets/{ticket_id}/noshow")
+    owner_client.request(method, f"/appointments/{appointment.id}{path_suffix}", body)
+
+    response = owner_client.post(f"/tickets/{ticket_id}/undo")
+
+    assert get_error(response) == (409, "invalid_transition")

@@ -26,6 +26,8 @@ from chamae.appointments.services.editing import update_appointment
 from chamae.appointments.services.tickets import check_in_appointment
 from chamae.appointments.slots import list_slots
 from chamae.businesses.access import ALL_STAFF, StaffView
+from chamae.businesses.models import Service
+from chamae.businesses.services.catalog import get_active_item
 from chamae.core.idempotency import idempotent
 from chamae.core.views import parse_body, parse_query
 from chamae.queues.selectors import filter_active_queues
@@ -128,5 +130,5 @@ class SlotListView(StaffView):
             appointment = selectors.get_appointment(self.business, appointment_id)
             if appointment.service_id == service_id:
                 return appointment.duration
-        service = selectors.get_active_service(self.business, service_id)
+        service = get_active_item(Service, self.business, service_id)
         return timedelta(minutes=service.duration_min)

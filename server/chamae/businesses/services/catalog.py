@@ -22,6 +22,10 @@ def filter_active_items(model: type[CatalogItemT], business: Business) -> QueryS
     return model.objects.filter_active().filter(business=business)
 
 
+def get_active_item(model: type[CatalogItemT], business: Business, item_id: UUID) -> CatalogItemT:
+    return get_object_or_404(filter_active_items(model, business), id=item_id)
+
+
 def check_name_is_free(siblings: QuerySet[Any], name: str) -> None:
     if siblings.filter(name__iexact=name).exists():
         raise FieldError("name", "name_taken", "Another item of this list has this name.")

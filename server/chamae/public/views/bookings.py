@@ -17,10 +17,12 @@ from rest_framework.throttling import BaseThrottle
 from chamae.appointments.booking_options import load_booking_options
 from chamae.appointments.calendar_file import build_calendar_file
 from chamae.appointments.models import Appointment, AppointmentSource
-from chamae.appointments.selectors import get_active_service, get_appointment
+from chamae.appointments.selectors import get_appointment
 from chamae.appointments.serializers import BookingSerializer, SlotQuerySerializer, SlotSerializer
 from chamae.appointments.services.booking import cancel_own_appointment, create_appointment
 from chamae.appointments.slots import get_last_public_date, list_slots
+from chamae.businesses.models import Service
+from chamae.businesses.services.catalog import get_active_item
 from chamae.core.idempotency import idempotent
 from chamae.core.throttles import AddressThrottle
 from chamae.core.views import parse_body, parse_query
@@ -77,7 +79,7 @@ class PublicSlotListView(AgendaModuleView, PublicQueueView):
     def get(self, request: Request, slug: str) -> Response:
         """List the free slots of a business date. A date past the booking horizon has none."""
         query = parse_query(request, SlotQuerySerializer)
-        service = get_active_service(self.queue.business, query["service_id"])
+        service = get_active_item(Service, self.queue.business, query["service_id"])
         now = timezone.now()
         if query["date"] > get_last_public_date(self.queue.business, now):
             return Response([])

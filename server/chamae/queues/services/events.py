@@ -51,3 +51,8 @@ def record_ticket_event(
         ticket=ticket,
         previous_values=previous_values or {},
     )
+
+
+def forbid_undo(ticket: Ticket) -> None:
+    """Make a no-show or a give-up final, by deleting the event that undo reads."""
+    ticket.events.filter(type__in=[EventType.NO_SHOW, EventType.GIVE_UP]).delete()

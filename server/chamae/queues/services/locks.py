@@ -16,6 +16,11 @@ def lock_queue(business: Business, queue_id: UUID) -> Queue:
     return _lock_matching_queue(business, id=queue_id)
 
 
+def lock_all_queues(business: Business) -> list[Queue]:
+    """Lock the queues in id order, as every transaction that locks several of them does."""
+    return list(filter_active_queues(business).order_by("id").select_for_update(no_key=True))
+
+
 def lock_ticket(business: Business, ticket_id: UUID, expected_version: int | None = None) -> Ticket:
     """Lock the ticket's queue, then load the ticket."""
     queue = _lock_matching_queue(business, tickets__id=ticket_id)

@@ -12,7 +12,7 @@ from chamae.core.changes import publish_change
 from chamae.core.errors import ConflictError
 from chamae.queues.models import OPEN_STATES, PRIORITY_LETTER, Queue
 from chamae.queues.selectors import filter_active_queues
-from chamae.queues.services.locks import lock_queue
+from chamae.queues.services.locks import lock_all_queues, lock_queue
 
 QUEUE_LETTERS = ascii_uppercase.replace(PRIORITY_LETTER, "")
 
@@ -49,8 +49,7 @@ def update_queue(*, business: Business, queue_id: UUID, **changes: Any) -> Queue
 @transaction.atomic
 def reorder_queues(*, business: Business, queue_ids: list[UUID]) -> None:
     lock_business(business)
-    # Transactions that lock several queues take them in id order.
-    queues = list(filter_active_queues(business).order_by("id").select_for_update(no_key=True))
+    queues = lock_all_queues(business)
     if sorted(queue_ids) != [queue.id for queue in queues]:
         raise ConflictError("queue_list_changed", "queueIds must list every queue exactly once.")
     for queue in queues:

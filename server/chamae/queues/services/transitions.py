@@ -6,11 +6,10 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from chamae.businesses.models import Business, Member, ServicePoint
-from chamae.businesses.services.catalog import filter_active_items
+from chamae.businesses.services.catalog import get_active_item
 from chamae.core.errors import ConflictError
 from chamae.queues.call_order import select_next_entry
 from chamae.queues.models import OPEN_STATES, UNSERVED_STATES, EventType, Ticket, TicketState
@@ -23,7 +22,7 @@ UNDO_TIMEOUT = timedelta(minutes=2)
 
 @transaction.atomic
 def call_next_ticket(*, member: Member, queue_id: UUID, service_point_id: UUID) -> Ticket:
-    service_point = _get_service_point(member.business, service_point_id)
+    service_point = get_active_item(ServicePoint, member.business, service_point_id)
     queue = lock_queue(member.business, queue_id)
     next_row = select_next_entry(list_waiting_rows(queue.id), timezone.now())
     if next_row is None:
@@ -37,7 +36,9 @@ def call_ticket(
 ) -> Ticket:
     ticket = lock_ticket(member.business, ticket_id, expected_version)
     _require_state(ticket, [TicketState.WAITING])
-    return _save_call(ticket, member, _get_service_point(member.business, service_point_id))
+    return _save_call(
+        ticket, member, get_active_item(ServicePoint, member.business, service_point_id)
+    )
 
 
 @transaction.atomic
@@ -159,10 +160,6 @@ def _save_call(ticket: Ticket, member: Member, service_point: ServicePoint) -> T
         attendant=member,
         call_notice_pending=True,
     )
-
-
-def _get_service_point(business: Business, service_point_id: UUID) -> ServicePoint:
-    return get_object_or_404(filter_active_items(ServicePoint, business), id=service_point_id)
 
 
 def _require_state(ticket: Ticket, allowed_states: Collection[TicketState]) -> None:

@@ -151,3 +151,14 @@ def test_offline_cash_move_keeps_its_time_between_opening_and_now(
     clock.move_to(sao_paulo_time("2027-01-09 12:00"))
 
     assert add_cash_move(createdAt=created_at).json()["createdAt"] == expected
+
+
+def test_replay_does_not_restore_a_deleted_cash_move(owner_client, register, read_register):
+    path, idempotency_key = f"/register/{register.id}/cash-moves", uuid.uuid4()
+    body = {"id": uuid.uuid4(), "type": "withdrawal", "amountCents": 3000}
+    owner_client.post(path, body, idempotency_key=idempotency_key)
+    owner_client.delete(f"/cash-moves/{body['id']}")
+
+    response = owner_client.post(path, body, idempotency_key=idempotency_key)
+
+    assert (response.status_code, read_register()["expectedCents"]) == (404, 10000)
