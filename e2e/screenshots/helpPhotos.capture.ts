@@ -33,7 +33,7 @@ type AppText = typeof englishText;
 let sample: Sample;
 
 test.beforeAll(async () => {
-  const owner = await createOwner({}, { email: createShortEmail('marcos') });
+  const owner = await createOwner({}, { email: createShortEmail('ze') });
   const { urls } = await fillBusiness(owner, TIDY_NAMES);
   sample = await createOwnerSample(owner, urls, TIDY_NAMES.display);
 });

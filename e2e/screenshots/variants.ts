@@ -28,10 +28,11 @@ export async function captureVariants(page: Page, area: string, name: string, de
   const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
   await mkdir(path.join(areaDirectory, 'variants'), { recursive: true });
   const images: Buffer[] = [];
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    for (const viewport of VIEWPORTS[device]) {
-      await page.setViewportSize(viewport);
+  // An open sheet keeps its offset when the viewport grows, so the phone's sizes only shrink.
+  for (const viewport of VIEWPORTS[device]) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
       const image = await captureStableFrame(page);
       const fileName = `${name}.${colorScheme}-${viewport.width}.png`;
       await writeFile(path.join(areaDirectory, 'variants', fileName), image);
