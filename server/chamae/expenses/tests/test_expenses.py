@@ -43,7 +43,7 @@ def test_instalments_from_31_january_fall_on_each_months_last_day(purchase):
     assert [row["dueDate"] for row in purchase] == ["2027-01-31", "2027-02-28", "2027-03-31"]
 
 
-def test_create_answers_with_the_first_instalment_under_the_clients_id(owner_client):
+def test_create_answers_with_the_first_instalment_under_the_clients_id(owner_client, business):
     expense_id = str(uuid.uuid4())
 
     response = owner_client.post("/expenses", EXPENSE_BODY | {"id": expense_id})
@@ -51,6 +51,7 @@ def test_create_answers_with_the_first_instalment_under_the_clients_id(owner_cli
     assert response.json() == {
         **EXPENSE_BODY,
         "id": expense_id,
+        "businessId": str(business.id),
         "groupId": expense_id,
         "amountCents": 3334,
         "totalCents": 10000,
