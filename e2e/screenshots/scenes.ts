@@ -25,6 +25,8 @@ export const MAIN_STATES = {
 } satisfies Scene;
 
 const OFFLINE_TEXT = /offline|sem conexão|reconectando/i;
+/** A stream that is already open may notice the outage only when its heartbeat times out. */
+const OFFLINE_TIMEOUT_MS = 75_000;
 const FAILURE_TEXT = /tentar de novo|não foi possível|sem conexão|deu errado/i;
 
 /** Holds the requests that match `url`. `failRequests` fails them, and all later ones. */
@@ -65,7 +67,7 @@ function defineScene(area: string, name: string, scene: Scene): void {
       await runSteps(page, [...steps, waitForContent]);
       await captureState(page, sampleName);
       if (scene.hasOfflineState && sampleName === samples[0]) {
-        await runSteps(page, [disconnectNetwork, waitForText(OFFLINE_TEXT)]);
+        await runSteps(page, [disconnectNetwork, waitForText(OFFLINE_TEXT, OFFLINE_TIMEOUT_MS)]);
         await captureState(page, 'offline');
       }
     });

@@ -33,8 +33,9 @@ export function fillField(label: string, value: string): Step {
   return (page) => page.getByRole('textbox', { name: label }).last().fill(value);
 }
 
-export function waitForText(text: string | RegExp): Step {
-  return (page) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+export function waitForText(text: string | RegExp, timeout?: number): Step {
+  return (page) =>
+    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout });
 }
 
 export const disconnectNetwork: Step = (page) => page.context().setOffline(true);
