@@ -18,7 +18,6 @@ defineArea('register', {
   'cash-move-sheet': { steps: [...openRegister, LONG_NAMES.note] },
   'float-sheet': { steps: [...openRegister, register.subjects.openingFloat] },
   history: {
-    samples: ['filled', 'empty'],
     hasOfflineState: true,
     steps: openHistory,
     dataUrl: /register\/history/,
@@ -27,5 +26,8 @@ defineArea('register', {
     steps: [...openHistory, waitForText(register.history.subtitle), 'R$'],
     dataUrl: /register\/[\da-f-]{36}$/,
   },
-  'pix-account': { samples: ['filled', 'empty'], steps: [...openMenu, pix.title] },
+  // With no register open, these rows are on the screen instead of in its menu.
+  'no-history': { samples: ['empty'], steps: [...openRegister, register.history.title] },
+  'new-pix-account': { samples: ['empty'], steps: [...openRegister, pix.title] },
+  'pix-account': { steps: [...openMenu, pix.title] },
 });
