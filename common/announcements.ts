@@ -1,5 +1,5 @@
 const MAX_EVENT_AGE_MS = 30_000;
-export const ANNOUNCEMENT_TIMEOUT_MS = 15_000;
+const ANNOUNCEMENT_TIMEOUT_MS = 15_000;
 
 interface SequencedEvent {
   sequence: number;
@@ -93,7 +93,7 @@ const PHRASES = {
 };
 
 /** Turns `A014` into `A, zero, um, quatro`, so that no engine reads it as one number. */
-export function spellCode(code: string, language: SpeechLanguage): string {
+function spellCode(code: string, language: SpeechLanguage): string {
   return code
     .split('')
     .map((character) => PHRASES[language].digits[Number(character)] ?? character)

@@ -17,7 +17,7 @@ export type StationSnapshot = Schemas['StationSnapshot'];
 export type StationQueue = Schemas['StationQueue'];
 
 /** Long enough to aim a phone's camera at the queue's QR code. */
-export const QUEUE_ROTATION_INTERVAL_MS = 12_000;
+const QUEUE_ROTATION_INTERVAL_MS = 12_000;
 /** A station discards a form that nobody has touched for this long. */
 export const STATION_IDLE_TIMEOUT_MS = 30_000;
 export const STATION_TICKET_TIMEOUT_MS = 15_000;

@@ -1,6 +1,6 @@
 const HEARTBEAT_INTERVAL_MS = 15_000;
 /** Two missed heartbeats, plus a margin for latency. */
-export const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 2_000;
+const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 2_000;
 /** The server sends a snapshot as soon as a stream opens. */
 const FIRST_EVENT_TIMEOUT_MS = 8_000;
 const INITIAL_BACKOFF_MS = 1_000;

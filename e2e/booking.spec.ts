@@ -64,6 +64,22 @@ test('the loser of a slot gets fresh slots and keeps the form', async ({ openPag
   await expect(customer.getByRole('textbox', { name: 'Your name' })).toHaveValue('Gustavo');
 });
 
+test('a retry after a lost response confirms the one booking', async ({ openPage }) => {
+  const owner = await createAgendaOwner();
+  const customer = await openPage(`${owner.queue.publicUrl}/book`);
+  await fillBooking(customer, '16:00', 'Gustavo');
+  await customer.route('**/appointments', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await submitBooking(customer);
+  await expect(customer.getByRole('alert')).toContainText('No connection');
+
+  await submitBooking(customer);
+
+  await expect(customer.getByRole('heading', { name: "You're booked" })).toBeVisible();
+  expect(await listAppointments(owner)).toHaveLength(1);
+});
+
 test('a Manaus booking from São Paulo shows 14:00 everywhere', async ({ openApp, openPage }) => {
   const owner = await createAgendaOwner({ timezone: 'America/Manaus' });
   const device = { timezoneId: 'America/Sao_Paulo' };

@@ -11,7 +11,7 @@ interface AccountOptions {
   businessName?: string;
 }
 
-export const respondWith = (body: unknown) => () => ({ status: 200, body });
+const respondWith = (body: unknown) => () => ({ status: 200, body });
 export const refuseWith = (code: string, attr?: string) => () =>
   new HttpError(400, code, attr).response;
 

@@ -11,7 +11,7 @@ type SlotQuery = { queueId: string } & operations['queuesSlotsList']['parameters
 
 const invalidatesTags = invalidateOnSuccess('Appointment', 'Board');
 
-export const appointmentsApi = baseApi.injectEndpoints({
+const appointmentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getAgenda: build.query<AgendaDay[], DateRange>({
       query: (params) => ({ url: '/agenda', params }),

@@ -5,7 +5,7 @@ export type BlockedDay = Schemas['BlockedDay'];
 
 const invalidatesTags = invalidateOnSuccess('BlockedDay', 'Board');
 
-export const blockedDaysApi = baseApi.injectEndpoints({
+const blockedDaysApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getBlockedDays: build.query<BlockedDay[], void>({
       query: () => ({ url: '/blocked-days' }),

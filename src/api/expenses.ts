@@ -8,7 +8,7 @@ export type Expense = Omit<Schemas['Expense'], 'businessId'>;
 export type MonthSummary = Schemas['MonthSummary'];
 
 /** Both queries take a month as `YYYY-MM`. */
-export const expensesApi = baseApi.injectEndpoints({
+const expensesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getExpenses: build.query<Expense[], string>({
       query: (month) => ({ url: '/expenses', params: { month } }),

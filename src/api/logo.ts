@@ -7,7 +7,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 const invalidatesTags = invalidateOnSuccess('Business');
 
-export const logoApi = baseApi.injectEndpoints({
+const logoApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     uploadLogo: build.mutation<Business, Schemas['LogoUploadRequest']>({
       query: (body) => ({ method: 'PUT', url: '/business/logo', body, timeout: UPLOAD_TIMEOUT_MS }),

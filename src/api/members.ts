@@ -4,7 +4,7 @@ import { baseApi, invalidateOnSuccess } from './baseApi';
 export type TeamMember = Schemas['TeamMember'];
 export type Invite = Schemas['Invite'];
 
-export const membersApi = baseApi.injectEndpoints({
+const membersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getMembers: build.query<TeamMember[], void>({
       query: () => ({ url: '/members' }),

@@ -3,7 +3,7 @@ import { getCurrentLanguage } from '../i18n';
 import { baseApi } from './baseApi';
 
 /** Confirming a reset signs the user in, so it is a thunk in `features/auth`. */
-export const passwordResetApi = baseApi.injectEndpoints({
+const passwordResetApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     requestPasswordReset: build.mutation<void, Pick<Schemas['PasswordResetRequest'], 'email'>>({
       query: ({ email }) => ({

@@ -15,7 +15,7 @@ type RegisterPage = Schemas['PaginatedRegisterSummaryList'];
 
 const invalidatesTags = invalidateOnSuccess('Register');
 
-export const registerApi = baseApi.injectEndpoints({
+const registerApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** Null until today's register is opened. The business date only keys the cache. */
     getCurrentRegister: build.query<Register | null, { dayKey: string | undefined }>({

@@ -5,7 +5,7 @@ export type ServicePoint = Schemas['ServicePoint'];
 
 const invalidatesTags = invalidateOnSuccess('ServicePoint', 'Board');
 
-export const servicePointsApi = baseApi.injectEndpoints({
+const servicePointsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getServicePoints: build.query<ServicePoint[], void>({
       query: () => ({ url: '/service-points' }),

@@ -5,7 +5,7 @@ export type Service = Schemas['Service'];
 
 const invalidatesTags = invalidateOnSuccess('Service', 'Board');
 
-export const servicesApi = baseApi.injectEndpoints({
+const servicesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getServices: build.query<Service[], void>({
       query: () => ({ url: '/services' }),

@@ -4,7 +4,7 @@ import { baseApi } from './baseApi';
 export type DayStatistics = Schemas['DayStatistics'];
 export type DayTotals = Schemas['DayTotals'];
 
-export const statisticsApi = baseApi.injectEndpoints({
+const statisticsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     /** Takes a business day as `YYYY-MM-DD`. */
     getDayStatistics: build.query<DayStatistics, string>({

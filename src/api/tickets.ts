@@ -18,7 +18,7 @@ export function getTicketReference(ticket: Ticket): TicketReference {
  * Calls never enter the outbox: a late one would summon a customer to an empty chair.
  * A refused call refetches the board too, because it means that the board was out of date.
  */
-export const ticketsApi = baseApi.injectEndpoints({
+const ticketsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     callNext: build.mutation<Ticket, { queueId: string; servicePointId: string }>({
       query: ({ queueId, ...body }) => ({

@@ -28,7 +28,10 @@ test('plurals resolve without Intl.PluralRules, as on Hermes', () => {
 
   jest.isolateModules(() => {
     const { t } = require('.').i18n;
-    expect([1, 2].map((count) => t('common.dayCount', { count }))).toEqual(['1 dia', '2 dias']);
+    expect([1, 2].map((count) => t('agenda.bookingCount', { count }))).toEqual([
+      '1 horário',
+      '2 horários',
+    ]);
   });
 
   pluralRules.mockRestore();

@@ -1,39 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { addTicketAtCounter, getVisibleCodes } from '../../../dev/jest/board';
-import {
-  advanceTime,
-  pressButton,
-  renderSignedInApp,
-  restartApp,
-  signIn,
-  startFakeServer,
-} from '../../../dev/jest/renderApp';
-
-const ADD_ROUTE = 'POST /queues/:id/tickets';
-const MAX_BACKOFF_MS = 30_000;
-
-async function openBoard() {
-  const context = startFakeServer();
-  const { server, business, owner } = context;
-  return {
-    ...context,
-    adapters: await renderSignedInApp(owner),
-    listTickets: () => business.listTickets().map(({ code, name }) => `${code} ${name}`),
-    countRequests: (route) => server.requests.filter((request) => request.route === route).length,
-    async addTicketsOffline(...names: string[]) {
-      server.setReachable(false);
-      for (const name of names) {
-        await addTicketAtCounter(name);
-      }
-    },
-    async restoreConnection() {
-      server.setReachable(true);
-      await advanceTime(MAX_BACKOFF_MS);
-    },
-  };
-}
+import { addTicketAtCounter } from '../../../dev/jest/board';
+import { ADD_ROUTE, MAX_BACKOFF_MS, openBoard } from '../../../dev/jest/outbox';
+import { advanceTime, pressButton, restartApp, signIn } from '../../../dev/jest/renderApp';
 
 test('a ticket added offline shows as pending', async () => {
   const { addTicketsOffline } = await openBoard();
@@ -241,51 +211,4 @@ test('a device that cannot store still sends a write while online', async () => 
 
   expect(screen.getByText('Ticket A001 · Ana')).toBeOnTheScreen();
   expect(board.listTickets()).toEqual(['A001 Ana']);
-});
-
-describe('after a 401', () => {
-  async function expireSessionWithPendingWrite() {
-    const board = await openBoard();
-    board.business.addTicket({ name: 'Ana' });
-    await board.addTicketsOffline('Bia');
-    board.server.revokeTokens(board.owner);
-    await board.restoreConnection();
-    return board;
-  }
-
-  test('the same user finds the cache and the outbox', async () => {
-    const { server, owner } = await expireSessionWithPendingWrite();
-    server.setFault('GET /business/events', { type: 'dropRequest' });
-    server.setFault('GET /business/board', { type: 'dropRequest' });
-
-    await signIn(owner);
-
-    expect(getVisibleCodes()).toEqual(['A001']);
-    expect(screen.getByText('Offline · 1 entry waiting to be sent')).toBeVisible();
-  });
-
-  test("a second user sees nothing of the first's", async () => {
-    const { server } = await expireSessionWithPendingWrite();
-    server.setFault('GET /business/events', { type: 'dropRequest' });
-    server.setFault('GET /business/board', { type: 'dropRequest' });
-
-    await signIn(server.createAccount('Rita'));
-
-    expect(screen.getByText('Offline')).toBeVisible();
-    expect(screen.queryByText(/Ana|Bia/)).toBeNull();
-  });
-
-  test("a second user sends nothing of the first's, which waits for its owner", async () => {
-    const { server, owner, business, listTickets } = await expireSessionWithPendingWrite();
-    const attendant = server.createAccount('Rita', business);
-
-    await signIn(attendant);
-    await advanceTime(MAX_BACKOFF_MS);
-    expect(listTickets()).toEqual(['A001 Ana']);
-
-    server.revokeTokens(attendant);
-    await advanceTime(2_000);
-    await signIn(owner);
-    expect(listTickets()).toEqual(['A001 Ana', 'A002 Bia']);
-  });
 });

@@ -3,13 +3,11 @@ import type { Translation } from '../types';
 
 export const common: Translation<typeof source> = {
   appName: 'Chamaê',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   confirm: 'Confirm',
   delete: 'Delete',
-  edit: 'Edit',
   remove: 'Remove',
   save: 'Save',
   saved: 'Changes saved',
@@ -22,9 +20,6 @@ export const common: Translation<typeof source> = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signOut: 'Sign out',
-  dayCount_zero: '0 days',
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
   maxLength: 'Use up to {{maxLength}} characters.',
   checkFields: 'Check the fields marked in red.',
   loadFailed: "Couldn't load this",

@@ -6,7 +6,6 @@ export const display: Translation<typeof source> = {
   subtitle: 'Screens for the waiting room',
   settingsHint: 'Connect a TV or a tablet',
   kinds: { tv: 'TV panel', station: 'Station' },
-  expired: 'The subscription has ended. The TV panel and the station return when it is renewed.',
   thisDevice: {
     title: 'On this device',
     tv: 'Open as a TV panel',

@@ -3,7 +3,6 @@ export const display = {
   subtitle: 'Telas para a sala de espera',
   settingsHint: 'Conecte uma TV ou um tablet',
   kinds: { tv: 'Painel', station: 'Totem' },
-  expired: 'A assinatura terminou. O painel e o totem voltam quando ela for renovada.',
   thisDevice: {
     title: 'Neste aparelho',
     tv: 'Abrir como painel',

@@ -20,7 +20,7 @@ import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChan
 import type { DrawerParamList } from '../../navigation/routes';
 import { AgendaHeader, type AgendaView } from './AgendaHeader';
 import { BoardGate } from './BoardGate';
-import { getWeekRange } from './calendarDates';
+import { buildAgendaRoute, getWeekRange } from './calendarDates';
 import { DayView } from './DayView';
 import { useAppointmentSheet } from './useAppointmentSheet';
 import { WeekBar } from './WeekBar';
@@ -43,12 +43,8 @@ function Agenda({ board }: { board: BoardSnapshot }) {
   const day = days?.find((candidate) => candidate.date === date);
   const { openAppointment, appointmentSheet } = useAppointmentSheet(days, board);
 
-  // With no date in the route, the screen follows today across midnight.
   const selectDate = (newDate: string) =>
-    navigation.navigate('Drawer', {
-      screen: 'Agenda',
-      params: { date: newDate === board.dayKey ? undefined : newDate },
-    });
+    navigation.navigate('Drawer', buildAgendaRoute(newDate, board.dayKey));
   const showDay = (newDate: string) => {
     selectDate(newDate);
     setView('day');

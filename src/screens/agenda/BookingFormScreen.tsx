@@ -22,6 +22,7 @@ import {
 import type { StackScreenProps } from '../../navigation/routes';
 import { BoardGate } from './BoardGate';
 import { BookingForm } from './BookingForm';
+import { buildAgendaRoute } from './calendarDates';
 import { MissingHours } from './MissingHours';
 
 type ScreenProps = StackScreenProps<'BookingForm'>;
@@ -80,7 +81,7 @@ function BookingFlow({
     if (isEditing) {
       navigation.goBack();
     } else {
-      navigation.popTo('Drawer', { screen: 'Agenda', params: { date: dayKey } });
+      navigation.popTo('Drawer', buildAgendaRoute(dayKey, board.dayKey));
     }
   }
 

@@ -19,4 +19,3 @@ export const bookingFormSchema = z.object({
 });
 
 export type BookingFormInput = z.input<typeof bookingFormSchema>;
-export type BookingFormValues = z.output<typeof bookingFormSchema>;

@@ -12,3 +12,8 @@ export function getWeekRange(isoDate: string): { startDate: string; endDate: str
   const startDate = addDays(isoDate, 1 - parseDate(isoDate).weekday);
   return { startDate, endDate: addDays(startDate, 6) };
 }
+
+/** The route for `date`. With no date in its parameters, the Agenda follows today past midnight. */
+export function buildAgendaRoute(date: string, today: string) {
+  return { screen: 'Agenda', params: { date: date === today ? undefined : date } } as const;
+}

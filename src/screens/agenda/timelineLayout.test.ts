@@ -1,5 +1,5 @@
 import { getWeekRange } from './calendarDates';
-import { getMinuteHeight, assignColumns } from './timelineLayout';
+import { assignColumns, getMinuteHeight, listHourStarts } from './timelineLayout';
 
 function createBooking(time: string, durationMin: number) {
   const start = `2027-01-09T${time}:00Z`;
@@ -31,4 +31,10 @@ test('a short booking enlarges the scale until its block is a touch target', () 
 
 test('a Sunday belongs to the week that started on the Monday before', () => {
   expect(getWeekRange('2027-01-03')).toEqual({ startDate: '2026-12-28', endDate: '2027-01-03' });
+});
+
+test("the timeline starts on a whole hour of the business's zone", () => {
+  const day = { hours: null, appointments: [createBooking('14:45', 30)] };
+
+  expect(listHourStarts(day, 'Asia/Kolkata')).toEqual([Date.parse('2027-01-09T14:30:00Z')]);
 });

@@ -30,7 +30,7 @@ export function listHourStarts({ hours, appointments }: AgendaDay, timeZone: str
   const intervals = hours ? [hours, ...appointments] : appointments;
   const firstTime = Math.min(...intervals.map(({ start }) => Date.parse(start)));
   const lastTime = Math.max(...intervals.map(({ end }) => Date.parse(end)));
-  // luxon's zones need Intl.DateTimeFormat.formatToParts, which differs on Hermes for iOS.
+  // luxon's named zones are unreliable in React Native, and this agrees with the hour labels.
   const localMinute = Number(formatTime(firstTime, timeZone).slice(-2));
   const firstHour = (Math.floor(firstTime / MINUTE_MS) - localMinute) * MINUTE_MS;
   const hourCount = Math.ceil((lastTime - firstHour) / HOUR_MS);

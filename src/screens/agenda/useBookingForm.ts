@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { formatPhone } from '../../../common/format';
@@ -11,6 +11,7 @@ import {
   type EditScope,
 } from '../../api/appointments';
 import type { BoardSnapshot } from '../../api/board';
+import { isOutcomeUnknown, toApiError } from '../../api/errors';
 import type { Service } from '../../api/services';
 import { selectPreferences } from '../../features/preferences';
 import { useSubmit } from '../../forms';
@@ -59,10 +60,13 @@ export function useBookingForm(options: BookingFormOptions) {
   const slots = slotsQuery.currentData;
   // The server offers no past time, but a booking may keep the one that it has.
   const ownStart = appointment?.dayKey === date ? appointment.start : undefined;
+  // A request with no answer may have taken its slot. Resending it unchanged is idempotent.
+  const [unconfirmedSlot, setUnconfirmedSlot] = useState<{ date: string; start: string }>();
+  const unconfirmedStart = unconfirmedSlot?.date === date ? unconfirmedSlot.start : undefined;
   const starts = useMemo(() => {
-    const freeStarts = slots?.map((slot) => slot.start);
-    return freeStarts && [...new Set(ownStart ? [ownStart, ...freeStarts] : freeStarts)].sort();
-  }, [slots, ownStart]);
+    const keptStarts = [ownStart, unconfirmedStart].filter((start) => start !== undefined);
+    return slots && [...new Set([...keptStarts, ...slots.map((slot) => slot.start)])].sort();
+  }, [slots, ownStart, unconfirmedStart]);
 
   // Keeps the chosen time only while it is offered, in the server's spelling of that instant.
   useEffect(() => {
@@ -81,7 +85,13 @@ export function useBookingForm(options: BookingFormOptions) {
       : createAppointment(body);
     const { data, error } = await request;
     if (!data) {
-      slotsQuery.refetch();
+      if (isOutcomeUnknown(toApiError(error))) {
+        setUnconfirmedSlot({ date, start });
+        form.setValue('start', start);
+      } else {
+        setUnconfirmedSlot(undefined);
+        slotsQuery.refetch();
+      }
       throw error;
     }
     onSaved(data, scope);

@@ -7,7 +7,6 @@ import type { DisplayKind } from '../../../common/display';
 import {
   Button,
   Header,
-  Notice,
   Row,
   RowGroup,
   screenStyles,
@@ -17,6 +16,7 @@ import {
 import { useAccount } from '../../hooks/useAccount';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useBusinessSetting } from '../settings/useBusinessSetting';
+import { Paywall } from '../subscription/Paywall';
 import { DISPLAY_ICONS, DISPLAY_KINDS } from './displayKinds';
 import { PairedDisplays } from './PairedDisplays';
 import { PairingSheet } from './PairingSheet';
@@ -43,11 +43,18 @@ export function DisplaysScreen() {
   const { business, isOwner } = useAccount();
   const [startingKind, setStartingKind] = useState<DisplayKind>();
   const [isPairing, setIsPairing] = useState(false);
-  const isExpired = useSubscription()?.status === 'expired';
+  const subscription = useSubscription();
+  const header = (
+    <Header leading="menu" title={t('display.title')} subtitle={t('display.subtitle')} />
+  );
+
+  if (subscription?.status === 'expired') {
+    return <Paywall header={header} />;
+  }
 
   return (
     <ScrollScreen
-      header={<Header leading="menu" title={t('display.title')} subtitle={t('display.subtitle')} />}
+      header={header}
       footer={
         isOwner && (
           <Button
@@ -60,7 +67,6 @@ export function DisplaysScreen() {
         )
       }
     >
-      {isExpired && <Notice tone="warning" message={t('display.expired')} />}
       <RowGroup title={t('display.thisDevice.title')}>
         {DISPLAY_KINDS.map((kind) => (
           <Row
@@ -68,7 +74,6 @@ export function DisplaysScreen() {
             icon={DISPLAY_ICONS[kind]}
             label={t(`display.thisDevice.${kind}`)}
             hint={t(`display.thisDevice.${kind}Hint`)}
-            isDisabled={isExpired}
             onPress={() => setStartingKind(kind)}
           />
         ))}

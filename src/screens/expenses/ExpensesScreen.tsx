@@ -36,6 +36,7 @@ export function ExpensesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useDayKey();
+  // Null follows the current month when it turns.
   const [pickedMonth, setPickedMonth] = useState<string | null>(null);
   const month = pickedMonth ?? getMonth(today);
   const [chosenInstalment, setChosenInstalment] = useState<ListedExpense | null>(null);
@@ -68,7 +69,9 @@ export function ExpensesScreen() {
           month={month}
           currentMonth={getMonth(today)}
           summary={summary}
-          onMonthChange={setPickedMonth}
+          onMonthChange={(newMonth) =>
+            setPickedMonth(newMonth === getMonth(today) ? null : newMonth)
+          }
         />
       }
       footer={

@@ -138,3 +138,12 @@ test("an attendant's app reports nothing, and points to the owner", async () => 
   expect(screen.getByText('Ask the owner to subscribe.')).toBeVisible();
   expect(listRequestBodies(server, REPORT_ROUTE)).toEqual([]);
 });
+
+test('after expiry, the TV and station modes lead to the paywall', async () => {
+  await startApp({ trialEndsAt: PAST_TRIAL_END });
+
+  await openDrawerItem('TV and station');
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Open as a TV panel/ })).toBeNull();
+});

@@ -48,6 +48,34 @@ test('the booked service is selected with its price', async () => {
   expect(screen.getByRole('button', { name: /Total R\$\s25,00/ })).toBeOnTheScreen();
 });
 
+test('a typed total survives a refetch of the services', async () => {
+  const services = [haircut];
+  const { server } = await openFinishSheet({ services });
+  await pressButton(/Total R/);
+  fireEvent.changeText(screen.getByLabelText('Total'), '35');
+
+  services.push(beard);
+  server.setReachable(false);
+  await advanceTime();
+  server.setReachable(true);
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('checkbox', { name: /Barba/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('35');
+});
+
+test('an emptied total stays a field after another step, while it is typed', async () => {
+  await openFinishSheet({ services: [haircut] });
+  await pressButton(/Total R/);
+  fireEvent.changeText(screen.getByLabelText('Total'), '');
+  await pressButton('No charge');
+  await pressButton('Back');
+
+  fireEvent.changeText(screen.getByLabelText('Total'), '3');
+
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('3');
+});
+
 test('a payment with no method is refused before it is sent', async () => {
   const { listFinishBodies } = await openFinishSheet({ services: [haircut] });
 

@@ -20,9 +20,9 @@ interface TotalRowProps {
 export function TotalRow({ form: { control }, onShowPixCode }: TotalRowProps) {
   const { t } = useTranslation();
   const [total, methods] = useWatch({ control, name: ['total', 'methods'] });
-  const [isEditing, setIsEditing] = useState(false);
   const PixButton = useIsNarrowScreen() ? IconButton : Button;
   const totalCents = parseAmount(total).cents;
+  const [isEditing, setIsEditing] = useState(totalCents === undefined);
 
   return (
     <View style={styles.row}>

@@ -32,7 +32,7 @@ export function selectServices(form: PaymentForm, services: PricedService[]): vo
   form.setValue('total', formatAmount(sumPrices(services)), options);
 }
 
-/** Selects the booked service or the only one, and follows a refetch that changes the prices. */
+/** Selects the booked service or the only one. A refetch updates the total unless it was typed. */
 export function usePaymentForm(
   services: Service[] | undefined,
   bookedServiceId: string | null | undefined,
@@ -41,10 +41,15 @@ export function usePaymentForm(
 
   useEffect(() => {
     if (services) {
-      const selectedIds = form.getValues('services').map(({ id }) => id);
-      const serviceIds = selectedIds.length > 0 ? selectedIds : [bookedServiceId];
+      const { services: previousServices, total } = form.getValues();
+      const isTotalTyped = total !== formatAmount(sumPrices(previousServices));
+      const serviceIds =
+        previousServices.length > 0 ? previousServices.map(({ id }) => id) : [bookedServiceId];
       const selectedServices = services.filter(({ id }) => serviceIds.includes(id));
       selectServices(form, services.length === 1 ? services : selectedServices);
+      if (isTotalTyped) {
+        form.setValue('total', total);
+      }
     }
   }, [form, services, bookedServiceId]);
 

@@ -116,5 +116,3 @@ export const hoursFormSchema = z
       }
     }),
   );
-
-export type HoursFormValues = z.infer<typeof hoursFormSchema>;

@@ -1,7 +1,7 @@
 import { CalendarClock, CalendarOff } from 'lucide-preact';
 import { useState } from 'preact/hooks';
 import type { Schemas } from '../../../../common/api/types';
-import { callApi } from '../../api/client';
+import { callApi, requireApiError } from '../../api/client';
 import { type BookingOptions, saveBooking } from '../../booking/api';
 import { bookingMessages } from '../../booking/messages';
 import { Banner } from '../../components/Banner';
@@ -50,16 +50,22 @@ export function BookingForm({ queue, initialOptions }: BookingFormProps) {
   const [contact, setContact] = useState({ name: '', phone: '' });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { mutate, isPending, error, failedInput } = useMutation(
-    (body: BookingRequest, idempotencyKey) => bookSlot(queue.publicSlug, body, idempotencyKey),
+    (body: BookingRequest, idempotencyKey) =>
+      bookSlot(queue.publicSlug, body, idempotencyKey).catch((caught) => {
+        // With no answer the slot may now be this customer's, so it stays chosen for the retry.
+        const { status } = requireApiError(caught);
+        if (status >= 400 && status < 500) {
+          choice.refetch();
+        }
+        throw caught;
+      }),
   );
 
-  async function handleSubmit(event: Event): Promise<void> {
+  function handleSubmit(event: Event): void {
     event.preventDefault();
     setHasSubmitted(true);
     if (serviceId && start && !isPending) {
-      await mutate({ serviceId, start, customerName: contact.name, phone: contact.phone });
-      // Only a failed request resolves.
-      choice.refetch();
+      mutate({ serviceId, start, customerName: contact.name, phone: contact.phone });
     }
   }
 
