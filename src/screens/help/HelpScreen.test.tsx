@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { pressButton, renderSignedInApp, startFakeServer } from '../../../dev/jest/renderApp';
-import { openDrawerItem } from '../../../dev/jest/settingsSteps';
+import { openDrawerItem } from '../../../dev/jest/steps';
 import { i18n } from '../../i18n';
 import * as englishText from '../../i18n/en';
 import * as portugueseText from '../../i18n/pt-BR';

@@ -13,12 +13,12 @@ import { ModulesSection } from './ModulesSection';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { member, business } = useAccount();
+  const { business, isOwner } = useAccount();
   return (
     <ScrollScreen
       header={<Header leading="menu" title={t('settings.title')} subtitle={business?.name} />}
     >
-      {member?.role === 'owner' && business && (
+      {isOwner && business && (
         <>
           <BusinessSection business={business} />
           <ModulesSection business={business} />
