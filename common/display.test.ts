@@ -1,6 +1,7 @@
 import {
   addEstimate,
   createCallAnnouncer,
+  describeRecentCall,
   findChosenQueue,
   getDestinationScale,
   selectFeaturedQueue,
@@ -33,6 +34,12 @@ describe('selectFeaturedQueue', () => {
     const queues = [buildQueue('a', 'day_blocked'), buildQueue('b', 'day_blocked')];
     expect(listFeaturedIds(queues)).toEqual(['a', 'a', 'a']);
   });
+});
+
+test('a recent call names its service point before its queue', () => {
+  const snapshot = { queues: [buildQueue('a'), buildQueue('b')] };
+  const call = { queueName: 'Barba', servicePointName: 'Cadeira 2' };
+  expect(describeRecentCall(snapshot, call)).toBe('Cadeira 2 · Barba');
 });
 
 describe('findChosenQueue', () => {

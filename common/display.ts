@@ -36,9 +36,9 @@ export function getQueueLabel(snapshot: TvSnapshot, queueName: string): string |
   return snapshot.queues.length > 1 ? queueName : undefined;
 }
 
-/** Returns text such as "Barba · Cadeira 2". */
+/** Returns text such as "Cadeira 2 · Barba". The queue is last because a long row is truncated. */
 export function describeRecentCall(snapshot: TvSnapshot, call: TvCall): string {
-  return joinDetails(getQueueLabel(snapshot, call.queueName), call.servicePointName);
+  return joinDetails(call.servicePointName, getQueueLabel(snapshot, call.queueName));
 }
 
 const FULL_SIZE_DESTINATION_LENGTH = 19;

@@ -50,8 +50,11 @@ test.each([
 });
 
 test.each([
-  [25, 35, '25–35'],
-  [5, 5, '5'],
+  [25, 35, '25–35 min'],
+  [5, 5, '5 min'],
+  [85, 130, '85–130 min'],
+  [90, 125, '1h30–2h05'],
+  [240, 360, '4h–6h'],
 ])('formatWaitRange shows %i to %i as %s', (minMinutes, maxMinutes, expected) => {
   expect(formatWaitRange({ minMinutes, maxMinutes })).toBe(expected);
 });

@@ -74,10 +74,35 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^(\d{2})(\d{4,5})(\d{4})$/, '($1) $2-$3');
 }
 
-/** Returns the minutes of a wait estimate without a unit: "25–35", or "5" for equal bounds. */
-export function formatWaitRange(estimate: { minMinutes: number; maxMinutes: number }): string {
-  const { minMinutes, maxMinutes } = estimate;
-  return minMinutes === maxMinutes ? `${maxMinutes}` : `${minMinutes}–${maxMinutes}`;
+interface WaitRange {
+  minMinutes: number;
+  maxMinutes: number;
+}
+
+const LONG_WAIT_MINUTES = 90;
+
+/** A long wait is shown in hours. */
+export function isLongWait({ minMinutes }: WaitRange): boolean {
+  return minMinutes >= LONG_WAIT_MINUTES;
+}
+
+function formatHours(totalMinutes: number): string {
+  const minutes = totalMinutes % 60;
+  return `${Math.floor(totalMinutes / 60)}h${minutes ? String(minutes).padStart(2, '0') : ''}`;
+}
+
+/** Returns "25–35" in minutes, "5" for equal bounds, or "1h40–3h" for a long wait. */
+export function formatWaitBounds(range: WaitRange): string {
+  const formatBound: (minutes: number) => string = isLongWait(range) ? formatHours : String;
+  const { minMinutes, maxMinutes } = range;
+  return minMinutes === maxMinutes
+    ? formatBound(maxMinutes)
+    : `${formatBound(minMinutes)}–${formatBound(maxMinutes)}`;
+}
+
+/** Returns a wait estimate with its unit: "25–35 min" or "1h40–3h". */
+export function formatWaitRange(range: WaitRange): string {
+  return isLongWait(range) ? formatWaitBounds(range) : `${formatWaitBounds(range)} min`;
 }
 
 /** Portuguese writes months and weekdays in lower case, which a heading must not start with. */

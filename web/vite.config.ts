@@ -54,7 +54,7 @@ export default defineConfig({
   plugins: [injectSharedHead(), precompressAssets()],
   build: {
     // Smart TVs run Chromium 69. `target` lowers syntax only; `lib` in tsconfig.json limits APIs.
-    target: ['chrome69', 'safari15'],
+    target: ['chrome69', 'safari15', 'ios15'],
     // The Content Security Policy allows no data: URL for scripts, fonts or media.
     assetsInlineLimit: 0,
     modulePreload: { polyfill: false },

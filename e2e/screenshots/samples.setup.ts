@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DateTime } from 'luxon';
+import sharp from 'sharp';
 
 import type { Schemas } from '../../common/api/types';
 import {
@@ -26,6 +27,12 @@ import {
 
 const PALE_COLOR = '#fde68a';
 
+/** Dark, transparent and not square, which is the hardest logo to show on every background. */
+const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="200" viewBox="-6 0 36 24"
+  fill="none" stroke="#111827" stroke-width="2" stroke-linecap="round">
+  <circle cx="6" cy="6" r="3"/><circle cx="6" cy="18" r="3"/><path d="M8 8l12 12M8 16 20 4"/>
+</svg>`;
+
 const createModuleOwner = () => createOwner({ modules: ALL_MODULES });
 
 const SAMPLE_FACTORIES: Record<SampleName, () => Promise<Sample>> = {
@@ -39,6 +46,8 @@ const SAMPLE_FACTORIES: Record<SampleName, () => Promise<Sample>> = {
   },
   async pale() {
     const owner = await createOwner({ colorHex: PALE_COLOR });
+    const logo = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
+    await owner.api.put('/business/logo', { imageBase64: logo.toString('base64') });
     const { urls } = await fillBusiness(owner, LONG_NAMES);
     return createOwnerSample(owner, urls, LONG_NAMES.display);
   },

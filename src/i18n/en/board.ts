@@ -11,7 +11,7 @@ export const board: Translation<typeof source> = {
   now: 'now',
   minutes: '{{minuteCount}} min',
   waited: 'Waited {{minuteCount}} min',
-  estimate: 'joining now: {{range}} min',
+  estimate: 'joining now: {{range}}',
   notified: 'Notified by phone',
   pendingTicket: 'Gets a code once it is sent',
   ticketOptions: 'Options for ticket {{code}}',

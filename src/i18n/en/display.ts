@@ -34,7 +34,8 @@ export const display: Translation<typeof source> = {
   },
   pairing: {
     title: 'Connect a screen',
-    message: "Open one of these addresses in the TV's or tablet's browser. It shows a code.",
+    message:
+      "Open one of these addresses in the TV's or tablet's browser, and enter the code that it shows.",
     code: 'Code on the screen',
     codeInvalid: 'Enter the 8 letters that the screen shows.',
     name: 'Name',
@@ -63,7 +64,7 @@ export const display: Translation<typeof source> = {
     queue_paused: 'Queue paused',
     queue_full: 'Queue full',
   },
-  estimate: 'Wait: {{range}} min',
+  estimate: 'Wait: {{range}}',
   tv: {
     callingNow: 'Calling now',
     inService: 'Now serving',

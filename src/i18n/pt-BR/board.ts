@@ -8,7 +8,7 @@ export const board = {
   now: 'agora',
   minutes: '{{minuteCount}} min',
   waited: 'Esperou {{minuteCount}} min',
-  estimate: 'quem chega agora: {{range}} min',
+  estimate: 'quem chega agora: {{range}}',
   notified: 'Avisado no celular',
   pendingTicket: 'Recebe a senha quando for enviado',
   ticketOptions: 'Opções da senha {{code}}',

@@ -31,7 +31,8 @@ export const display = {
   },
   pairing: {
     title: 'Conectar uma tela',
-    message: 'No navegador da TV ou do tablet, abra um destes endereços. Ele mostra um código.',
+    message:
+      'No navegador da TV ou do tablet, abra um destes endereços e digite aqui o código que aparecer.',
     code: 'Código da tela',
     codeInvalid: 'Digite as 8 letras que a tela mostra.',
     name: 'Nome',
@@ -60,7 +61,7 @@ export const display = {
     queue_paused: 'Fila pausada',
     queue_full: 'Fila lotada',
   },
-  estimate: 'Espera: {{range}} min',
+  estimate: 'Espera: {{range}}',
   tv: {
     callingNow: 'Chamando agora',
     inService: 'Em atendimento',

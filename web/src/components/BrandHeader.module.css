@@ -16,7 +16,7 @@
   flex-shrink: 0;
   width: 2.75em;
   height: 2.75em;
-  border: 2px solid var(--on-header);
+  border: 2px solid var(--white);
   border-radius: 0.75em;
   background: var(--white);
   object-fit: contain;
@@ -25,8 +25,9 @@
 .initial {
   display: grid;
   place-items: center;
-  background: var(--on-header);
-  color: var(--header-accent);
+  border: 0;
+  background: var(--initial-background, var(--on-header));
+  color: var(--initial-color, var(--header-accent));
 }
 
 .initial span {
@@ -38,7 +39,7 @@
 .names {
   flex: 1;
   min-width: 0;
-  margin: 0 8px 0 12px;
+  margin-left: 12px;
 }
 
 .name {
@@ -51,16 +52,22 @@
   -webkit-line-clamp: 2;
 }
 
+.details {
+  display: flex;
+  align-items: center;
+}
+
 .subtitle {
-  overflow: hidden;
+  flex: 1;
+  min-width: 0;
+  padding: 2px 8px 2px 0;
   font-size: 0.875rem;
   font-weight: 500;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 1.25;
 }
 
 .status {
-  padding: 6px 12px;
+  padding: 2px 10px;
   border-radius: 999px;
   background: var(--header-control);
   font-size: 0.75rem;

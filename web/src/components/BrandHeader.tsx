@@ -33,13 +33,15 @@ export function BrandHeader({ business, subtitle, streamStatus }: BrandHeaderPro
         <BrandLogo business={business} />
         <div class={styles.names}>
           <p class={styles.name}>{business.name}</p>
-          {subtitle && <p class={styles.subtitle}>{subtitle}</p>}
+          <div class={styles.details}>
+            {subtitle && <p class={styles.subtitle}>{subtitle}</p>}
+            {streamStatus && (
+              <span class={isLive ? `${styles.status} ${styles.live}` : styles.status}>
+                {isLive ? commonMessages.live : commonMessages.offline}
+              </span>
+            )}
+          </div>
         </div>
-        {streamStatus && (
-          <span class={isLive ? `${styles.status} ${styles.live}` : styles.status}>
-            {isLive ? commonMessages.live : commonMessages.offline}
-          </span>
-        )}
       </div>
     </header>
   );

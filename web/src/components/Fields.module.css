@@ -65,9 +65,14 @@
   cursor: pointer;
 }
 
-.nativeControl:focus-visible + * {
+.nativeControl:focus + * {
   outline: 3px solid var(--text);
   outline-offset: 2px;
+}
+
+/* Chromium 69 and Safari 15.3 drop this rule, and show the outline on any focus. */
+.nativeControl:focus:not(:focus-visible) + * {
+  outline: 0;
 }
 
 .switchRow {
@@ -127,7 +132,7 @@
   place-items: center;
   height: 100%;
   min-height: 2.75rem;
-  padding: 4px 8px;
+  padding: 6px 8px;
   border: 1px solid var(--border-strong);
   border-radius: 12px;
   font-size: 0.875rem;

@@ -1,5 +1,7 @@
 import { CircleAlert, CircleOff, SearchX, WifiOff } from 'lucide-preact';
+import { DEFAULT_BRAND_COLOR } from '../../../common/palette';
 import { commonMessages } from '../i18n/commonMessages';
+import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { Page } from './Page';
 import { StatusCard, type StatusCardProps } from './StatusCard';
@@ -35,6 +37,7 @@ export function ErrorPage({ status, onRetry }: { status: number; onRetry(): void
 
 /** A skeleton of `Page`, in neutral colours because the business's are not known yet. */
 export function LoadingPage() {
+  useTheme(DEFAULT_BRAND_COLOR);
   return (
     <main>
       <div class={styles.header} />

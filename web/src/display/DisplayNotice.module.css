@@ -4,7 +4,7 @@
   justify-items: center;
   gap: 1em;
   min-height: 100vh;
-  padding: 1em;
+  padding: 1em 1.5em;
   font-size: calc(8px + 2.4vmin);
   text-align: center;
 }
@@ -24,7 +24,6 @@
 
 .text {
   color: var(--text-secondary);
-  font-size: 0.9em;
 }
 
 .code {

@@ -15,7 +15,7 @@ export const commonMessages = defineMessages({
     tomorrow: 'amanhã',
     dayAndTime: (day: string, time: string) => `${day}, às ${time}`,
     unavailableTitle: 'Fila indisponível',
-    unavailableText: 'Esta fila não está disponível pela internet agora. Fale com o balcão.',
+    unavailableText: 'Esta fila não está disponível pela internet agora. Fale com a equipe.',
     notFoundTitle: 'Link não encontrado',
     notFoundText: 'Confira o endereço ou leia de novo o QR code do estabelecimento.',
     offlineText: 'Confira sua internet e tente de novo.',

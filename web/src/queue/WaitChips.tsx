@@ -13,7 +13,7 @@ export function WaitChips({ queue }: { queue: Pick<PublicQueue, 'waitingCount' |
       </span>
       {queue.estimate && (
         <span class={styles.chip}>
-          <Clock size={14} /> {formatWaitRange(queue.estimate)} min
+          <Clock size={14} /> {formatWaitRange(queue.estimate)}
         </span>
       )}
     </>

@@ -27,7 +27,7 @@ export const queueMessages = defineMessages({
       `Estamos no almoço. Você já pode esperar na fila: o atendimento volta às ${time}.`,
     nextOpening: (dayAndTime: string) => `A fila abre ${dayAndTime}.`,
     refusals: {
-      day_blocked: { title: 'Sem atendimento hoje', text: 'O estabelecimento não abre hoje.' },
+      day_blocked: { title: 'Sem atendimento hoje', text: 'Esperamos você em outro dia.' },
       outside_opening_hours: {
         title: 'Fechado agora',
         text: 'Estamos fora do horário de atendimento.',
@@ -67,7 +67,7 @@ export const queueMessages = defineMessages({
     lunch: (time) => `We're at lunch. You can wait in the queue: service resumes at ${time}.`,
     nextOpening: (dayAndTime) => `The queue opens ${dayAndTime}.`,
     refusals: {
-      day_blocked: { title: 'No service today', text: 'The business is closed today.' },
+      day_blocked: { title: 'No service today', text: 'Please come back another day.' },
       outside_opening_hours: { title: 'Closed now', text: "It's outside our opening hours." },
       queue_paused: {
         title: 'Queue paused',

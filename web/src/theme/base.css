@@ -12,12 +12,8 @@
 html {
   background: var(--page);
   color: var(--text);
-  font-family:
-    system-ui,
-    -apple-system,
-    'Segoe UI',
-    Roboto,
-    sans-serif;
+  /* Installed fonts only. On Linux, `system-ui` is often a wide font with no heavy weight. */
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, system-ui, sans-serif;
   font-variant-numeric: tabular-nums;
   line-height: 1.35;
   overflow-wrap: break-word;

@@ -50,9 +50,17 @@ export function TicketCard({ ticket, onDone }: { ticket: IssuedTicket; onDone():
       <Text color="textSecondary" isCentered>
         {t('display.station.instruction')}
       </Text>
-      <Button label={t('display.station.done')} size="large" onPress={onDone} />
+      <Button
+        label={t('display.station.done')}
+        size="large"
+        style={styles.button}
+        onPress={onDone}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.xl, borderRadius: radius.hero } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.xl, borderRadius: radius.hero },
+  button: { marginTop: spacing.md },
+});

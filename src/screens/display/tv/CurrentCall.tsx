@@ -29,10 +29,17 @@ function CallDetails({ call, queueLabel }: { call: TvCall; queueLabel?: string }
   };
   return (
     <>
-      <TvText variant="section" size={1.5} weight="800" color="onHeader" isCentered>
+      <TvText
+        variant="section"
+        size={1.5}
+        weight="800"
+        color="onHeader"
+        isCentered
+        numberOfLines={2}
+      >
         {joinDetails(caption, queueLabel)}
       </TvText>
-      <TvText size={10.5} color="onHeader" isCentered adjustsFontSizeToFit>
+      <TvText size={12} color="onHeader" isCentered adjustsFontSizeToFit>
         {call.code}
       </TvText>
       <View style={[styles.destination, { gap: unit }]}>

@@ -15,6 +15,9 @@ import type { ColorRole } from '../../../theme';
 import { TvText, UnitContext } from './scale';
 import { TvCard, TvCardTitle } from './TvCard';
 
+const ROW_HEIGHT = 3.7;
+const COMPACT_ROW_HEIGHT = 3.1;
+
 interface ListRowProps {
   lead: string;
   leadColor: ColorRole;
@@ -62,7 +65,7 @@ export function NextTickets({ snapshot, queue }: { snapshot: TvSnapshot; queue?:
           lead={code}
           leadColor={isPriorityCode(code) ? 'info' : 'text'}
           text={name}
-          height={3.7}
+          height={ROW_HEIGHT}
         />
       ))}
       {tickets.length === 0 && <EmptyText text={t('board.empty.title')} />}
@@ -87,7 +90,7 @@ export function Bookings({ snapshot, isInRow }: { snapshot: TvSnapshot; isInRow:
           lead={formatTime(start, snapshot.business.timezone)}
           leadColor="booking"
           text={name ?? queueName}
-          height={3.1}
+          height={isInRow ? ROW_HEIGHT : COMPACT_ROW_HEIGHT}
         />
       ))}
     </TvCard>

@@ -59,7 +59,7 @@ export function TvPanel({ snapshot, isStale, onExit }: TvPanelProps) {
         <View style={[styles.main, spacing]}>
           <View style={[styles.header, spacing]}>
             <BusinessLogo uri={business.logoUrl} size={3.5 * unit} />
-            <TvText role="heading" size={1.9} style={styles.side}>
+            <TvText role="heading" size={1.7} numberOfLines={2} style={styles.side}>
               {business.name}
             </TvText>
             <TvText size={2.6}>{formatTime(nowMs, business.timezone)}</TvText>

@@ -28,7 +28,7 @@ export const messages = defineMessages({
     cancelText: 'O horário fica livre para outra pessoa.',
     cancelConfirm: 'Sim, cancelar',
     cancelDismiss: 'Manter horário',
-    tooLate: 'Não dá mais para cancelar por aqui. Fale com o balcão.',
+    tooLate: 'Não dá mais para cancelar por aqui. Fale com a equipe.',
   },
   en: {
     statuses: {

@@ -26,7 +26,7 @@ export function BookPage({ slug }: { slug: string }) {
   }
 
   const { queue, options } = data;
-  const isNameDisplayed = options && !queue.business.displayCodesOnly;
+  const isNameDisplayed = Boolean(options?.services.length) && !queue.business.displayCodesOnly;
   return (
     <Page
       title={messages.title}

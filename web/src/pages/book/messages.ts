@@ -13,7 +13,7 @@ export const messages = defineMessages({
     noDays: 'Este serviço não tem horários livres nos próximos 30 dias.',
     slotTaken: 'Este horário acabou de ser ocupado. Escolha outro: seus dados continuam aqui.',
     serviceRemoved: 'Este serviço não está mais disponível. Escolha outro.',
-    throttled: 'Muitas tentativas seguidas. Tente mais tarde ou fale com o balcão.',
+    throttled: 'Muitas tentativas seguidas. Tente mais tarde ou fale com a equipe.',
     localTime: 'Horários no fuso do estabelecimento.',
     displayNote: 'No dia, seu primeiro nome aparece no painel da loja.',
   },

@@ -1,4 +1,5 @@
 import { ClipboardList, Clock, Eye, Scale, Smartphone } from 'lucide-preact';
+import { Button } from '../../components/Button';
 import { Card, CardTitle } from '../../components/Card';
 import { IconRow } from '../../components/IconRow';
 import { Page } from '../../components/Page';
@@ -28,6 +29,11 @@ export function PrivacyPage() {
           <p class={styles.text}>{text}</p>
         </Card>
       ))}
+      {history.length > 1 && (
+        <Button variant="secondary" onClick={() => history.back()}>
+          {messages.back}
+        </Button>
+      )}
     </Page>
   );
 }

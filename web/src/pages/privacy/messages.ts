@@ -3,6 +3,7 @@ import { defineMessages } from '../../i18n/language';
 export const messages = defineMessages({
   'pt-BR': {
     title: 'Como usamos seus dados',
+    back: 'Voltar',
     introduction:
       'O estabelecimento usa o Chamaê para organizar a fila e a agenda, e é o responsável pelos seus dados. Você não precisa de conta, e não há anúncios nem rastreadores.',
     collected: {
@@ -23,11 +24,12 @@ export const messages = defineMessages({
     },
     rights: {
       title: 'Seus direitos',
-      text: 'Pela Lei Geral de Proteção de Dados (LGPD), você pode pedir para ver, corrigir ou apagar seus dados. Fale com o estabelecimento onde foi atendido.',
+      text: 'Pela Lei Geral de Proteção de Dados (LGPD), você pode pedir para ver, corrigir ou apagar seus dados. Fale com o estabelecimento que atendeu você.',
     },
   },
   en: {
     title: 'How we use your data',
+    back: 'Back',
     introduction:
       'The business uses Chamaê to run its queue and bookings, and is responsible for your data. You need no account, and there are no ads or trackers.',
     collected: {

@@ -10,7 +10,7 @@ export const messages = defineMessages({
     yourTicket: 'Sua senha',
     position: (count: number) =>
       ['Você é o próximo', '1 pessoa na sua frente'][count] ?? `${count} pessoas na sua frente`,
-    estimate: (range: string) => `Espera: ${range} min`,
+    estimate: (range: string) => `Espera: ${range}`,
     instruction: 'Guarde o número e aguarde a chamada.',
     done: 'Pronto',
   },
@@ -23,7 +23,7 @@ export const messages = defineMessages({
     yourTicket: 'Your ticket',
     position: (count) =>
       ["You're next", '1 person ahead of you'][count] ?? `${count} people ahead of you`,
-    estimate: (range) => `Wait: ${range} min`,
+    estimate: (range) => `Wait: ${range}`,
     instruction: 'Remember the number and wait to be called.',
     done: 'Done',
   },

@@ -26,10 +26,11 @@
   display: grid;
   flex: 1;
   align-content: start;
-  padding: 0 4px;
 }
 
 .figures p + p {
+  margin-left: 8px;
+  padding-left: 8px;
   border-left: 1px solid var(--border);
 }
 
@@ -52,6 +53,13 @@
   color: var(--brand);
   font-size: 1.375rem;
   letter-spacing: -0.02em;
+}
+
+@media (max-width: 359px) {
+  .figures .position,
+  .figures .estimate {
+    font-size: 1.625rem;
+  }
 }
 
 .steps {

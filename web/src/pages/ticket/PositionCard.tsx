@@ -1,4 +1,4 @@
-import { formatWaitRange } from '../../../../common/format';
+import { formatWaitBounds, isLongWait } from '../../../../common/format';
 import { Card } from '../../components/Card';
 import type { OwnTicket } from '../../queue/savedTickets';
 import { messages } from './messages';
@@ -26,8 +26,10 @@ export function PositionCard({ ticket, isNear }: { ticket: OwnTicket; isNear: bo
         </p>
         {estimate && (
           <p>
-            <strong class={styles.estimate}>{formatWaitRange(estimate)}</strong>{' '}
-            <span class={styles.label}>{messages.waitMinutes}</span>
+            <strong class={styles.estimate}>{formatWaitBounds(estimate)}</strong>{' '}
+            <span class={styles.label}>
+              {isLongWait(estimate) ? messages.waitHours : messages.waitMinutes}
+            </span>
           </p>
         )}
       </div>

@@ -8,6 +8,7 @@ export const messages = defineMessages({
       count === 1 ? 'pessoa na sua frente' : 'pessoas na sua frente',
     youAreNext: 'Você é o próximo',
     waitMinutes: 'minutos de espera',
+    waitHours: 'de espera',
     steps: ['Na fila', 'Quase lá', 'Sua vez'],
     walkAway: 'Pode dar uma volta',
     stayClose: 'Fique por perto',
@@ -38,7 +39,7 @@ export const messages = defineMessages({
       done: { title: 'Atendimento concluído', text: 'Obrigado pela visita. Volte sempre!' },
       noShow: {
         title: 'Sua vez passou',
-        text: 'Chamamos e não encontramos você. Fale com o balcão ou pegue uma nova senha.',
+        text: 'Chamamos e não encontramos você. Fale com a equipe ou pegue uma nova senha.',
       },
       gaveUp: {
         title: 'Você saiu da fila',
@@ -56,6 +57,7 @@ export const messages = defineMessages({
     peopleAhead: (count) => (count === 1 ? 'person ahead of you' : 'people ahead of you'),
     youAreNext: "You're next",
     waitMinutes: 'minutes to wait',
+    waitHours: 'to wait',
     steps: ['Waiting', 'Almost', 'Your turn'],
     walkAway: 'Feel free to step out',
     stayClose: 'Stay close',

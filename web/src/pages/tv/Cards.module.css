@@ -26,6 +26,12 @@
   text-transform: uppercase;
 }
 
+.queueName {
+  font-weight: 700;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
 .list {
   margin: 0;
   padding: 0;
@@ -104,6 +110,11 @@
 .joinText {
   min-width: 0;
   margin-left: 1em;
+}
+
+.joinText:only-child {
+  margin: 0 auto;
+  text-align: center;
 }
 
 .joinTitle {

@@ -22,7 +22,7 @@
 .caption {
   font-size: 1.5em;
   font-weight: 800;
-  letter-spacing: 0.1em;
+  letter-spacing: 0.06em;
   text-transform: uppercase;
 }
 

@@ -43,7 +43,7 @@ export function JoinCard({ snapshot, queue }: { snapshot: TvSnapshot; queue: TvQ
     <section class={`${styles.card} ${styles.join}`}>
       {status === 'open' && <QrCode text={queue.publicUrl} label={messages.qrCode(queue.name)} />}
       <div class={styles.joinText}>
-        {queueLabel && <p class={styles.title}>{queueLabel}</p>}
+        {queueLabel && <p class={`${styles.title} ${styles.queueName}`}>{queueLabel}</p>}
         <h2 class={styles.joinTitle}>
           {status === 'open' ? messages.join : queueMessages.refusals[status].title}
         </h2>

@@ -5,17 +5,20 @@ import {
   type TvQueue,
   type TvSnapshot,
 } from '../../../../common/display';
-import { formatTime, joinDetails } from '../../../../common/format';
+import { formatTime } from '../../../../common/format';
 import styles from './Cards.module.css';
 import { messages } from './messages';
 
 export function NextTickets({ snapshot, queue }: { snapshot: TvSnapshot; queue?: TvQueue }) {
   const tickets = queue?.nextTickets ?? [];
   const remainingCount = (queue?.waitingCount ?? 0) - tickets.length;
-  const title = joinDetails(messages.next, queue && getQueueLabel(snapshot, queue.name));
+  const queueLabel = queue && getQueueLabel(snapshot, queue.name);
   return (
     <section class={`${styles.card} ${styles.next}`}>
-      <h2 class={styles.title}>{title}</h2>
+      <h2 class={styles.title}>
+        {messages.next}
+        {queueLabel && <span class={styles.queueName}> · {queueLabel}</span>}
+      </h2>
       <ol class={styles.list} aria-label={messages.next}>
         {tickets.map(({ id, code, name }) => (
           <li key={id} class={styles.row}>

@@ -20,6 +20,9 @@
 }
 
 .header {
+  --initial-background: var(--white);
+  --initial-color: var(--page);
+
   display: flex;
   grid-area: header;
   align-items: center;
@@ -27,14 +30,16 @@
 }
 
 .businessName {
+  display: -webkit-box;
   flex: 1;
   margin: 0 0.6em;
   overflow: hidden;
-  font-size: 1.5em;
+  font-size: 1.35em;
   font-weight: 900;
   letter-spacing: -0.02em;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 1.15;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .clock {
