@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
-import { radius, spacing, TONE_ROLES, useTheme, type Tone } from '../theme';
+import { radius, spacing, TONE_ROLES, typography, useTheme, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -15,14 +15,19 @@ interface StatCardProps {
   hint?: string;
 }
 
-/** A longer value, such as "R$ 12.345,67", overflows half of a 320 dp screen at the full size. */
+/** A longer value, such as "R$ 12.345,67", needs the `long` font size to fit half a screen. */
 const MAX_FIGURE_LENGTH = 9;
+const FIGURE_FONT_SIZES = {
+  regular: { short: typography.figure.fontSize, long: 18 },
+  narrow: { short: 19, long: 16 },
+};
 
 /** One figure with its label. Put two in a `StatCardRow`. */
 export function StatCard({ icon, tone = 'brand', label, value, hint }: StatCardProps) {
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const { foreground, background } = TONE_ROLES[tone];
+  const fontSizes = FIGURE_FONT_SIZES[isNarrow ? 'narrow' : 'regular'];
   return (
     <Card
       accessible
@@ -43,7 +48,7 @@ export function StatCard({ icon, tone = 'brand', label, value, hint }: StatCardP
         variant="figure"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={value.length > MAX_FIGURE_LENGTH && styles.longFigure}
+        style={{ fontSize: value.length > MAX_FIGURE_LENGTH ? fontSizes.long : fontSizes.short }}
       >
         {value}
       </Text>
@@ -66,5 +71,4 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 6 },
   tile: { padding: 7, borderRadius: 10 },
   label: { flex: 1 },
-  longFigure: { fontSize: 17 },
 });

@@ -22,15 +22,10 @@ interface AmountRowProps extends GroupPosition {
 function AmountRowView(props: AmountRowProps) {
   const { id, icon, tone, title, details, badge, amountCents, isFirst, isLast, onPress } = props;
   const isNarrow = useIsNarrowScreen();
-  const amount = (
-    <Text variant="row" color={amountCents < 0 ? 'danger' : 'text'}>
-      {formatMoney(amountCents)}
-    </Text>
-  );
   return (
     <GroupedListItem isFirst={isFirst} isLast={isLast}>
       <Touchable style={styles.row} onPress={() => onPress(id)}>
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Text variant="row" style={styles.title}>
@@ -41,9 +36,10 @@ function AmountRowView(props: AmountRowProps) {
           <Text variant="hint" color="textSecondary">
             {details}
           </Text>
-          {isNarrow && amount}
         </View>
-        {!isNarrow && amount}
+        <Text variant="row" color={amountCents < 0 ? 'danger' : 'text'}>
+          {formatMoney(amountCents)}
+        </Text>
       </Touchable>
     </GroupedListItem>
   );
