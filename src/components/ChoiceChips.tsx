@@ -5,6 +5,12 @@ import type { ChoiceGroupProps } from './choice';
 import { Field } from './Field';
 import { Pill } from './Pill';
 
+interface ChoiceChipsProps<Value> extends ChoiceGroupProps<Value> {
+  error?: string;
+  /** Lays the chips out in a grid of equal columns. By default each is as wide as its label. */
+  columnCount?: number;
+}
+
 /** A labelled single choice among short options, which wrap onto further lines. */
 export function ChoiceChips<Value>({
   label,
@@ -12,7 +18,8 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   error,
-}: ChoiceGroupProps<Value> & { error?: string }) {
+  columnCount,
+}: ChoiceChipsProps<Value>) {
   return (
     <Field label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
@@ -23,6 +30,7 @@ export function ChoiceChips<Value>({
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
+            style={[styles.chip, !!columnCount && { width: `${Math.floor(100 / columnCount)}%` }]}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -32,5 +40,6 @@ export function ChoiceChips<Value>({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  chip: { paddingHorizontal: spacing.xs },
 });

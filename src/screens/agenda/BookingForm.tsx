@@ -19,6 +19,7 @@ import {
   CUSTOMER_NAME_INPUT_PROPS,
   CUSTOMER_PHONE_INPUT_PROPS,
 } from '../../forms/customerInputProps';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { EDIT_SCOPES, RECURRENCE_DAYS } from './bookingFormSchema';
 import { describeRecurrence } from './describeAppointment';
 import { useBookingForm, type BookingFormOptions } from './useBookingForm';
@@ -26,6 +27,7 @@ import { useBookingForm, type BookingFormOptions } from './useBookingForm';
 export function BookingForm({ header, ...options }: BookingFormOptions & { header: ReactNode }) {
   const { appointment, board, services } = options;
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { form, submitForm, slotsQuery } = useBookingForm(options);
   const { control, formState } = form;
   const { errors } = formState;
@@ -128,6 +130,7 @@ export function BookingForm({ header, ...options }: BookingFormOptions & { heade
               render={({ field }) => (
                 <ChoiceChips
                   label={t('agenda.form.time')}
+                  columnCount={isNarrow ? 3 : 4}
                   options={starts.map((value) => ({
                     value,
                     label: formatTime(value, board.business.timezone),

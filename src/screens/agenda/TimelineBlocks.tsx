@@ -11,6 +11,8 @@ import { getAppearance, getCustomerName } from './describeAppointment';
 import type { Placement } from './timelineLayout';
 
 const BLOCK_GAP = 2;
+/** Fits the name and two lines of details at 130% font scale. */
+const MIN_TALL_BLOCK_HEIGHT = 76;
 
 interface BlockFrame {
   top: number;
@@ -82,7 +84,12 @@ function AppointmentBlockView(props: AppointmentBlockProps) {
           <Text variant="row" numberOfLines={1}>
             {getCustomerName(appointment)}
           </Text>
-          <Text variant="hint" color={foreground} numberOfLines={1} style={styles.details}>
+          <Text
+            variant="hint"
+            color={foreground}
+            numberOfLines={props.height >= MIN_TALL_BLOCK_HEIGHT ? 2 : 1}
+            style={styles.details}
+          >
             {details}
           </Text>
         </View>

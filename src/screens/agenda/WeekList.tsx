@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { formatDateTitle } from '../../../common/format';
 import type { AgendaDay } from '../../api/appointments';
@@ -25,22 +25,27 @@ interface DayHeadingProps {
 function DayHeading({ day, isToday, onPress }: DayHeadingProps) {
   const { t, i18n } = useTranslation();
   const count = day.appointments.length;
+  const dateColor = count > 0 ? 'text' : 'textSecondary';
   return (
-    <Touchable style={styles.heading} onPress={onPress}>
-      <Text variant="row" color={isToday ? 'brand' : 'text'} style={styles.date}>
-        {formatDateTitle(day.date, i18n.language, 'short')}
-        {isToday && ` · ${t('agenda.today')}`}
-      </Text>
-      {day.blockedDay ? (
-        <Badge tone="warning" label={t('agenda.blocked.title')} />
-      ) : (
-        <Text variant="hint" color="textSecondary">
-          {day.hours || count > 0
-            ? t('agenda.bookingCount', { count })
-            : t('agenda.closedDay.title')}
-        </Text>
-      )}
-    </Touchable>
+    <View style={styles.day}>
+      <GroupedListItem isFirst isLast={count === 0}>
+        <Touchable style={styles.heading} onPress={onPress}>
+          <Text variant="row" color={isToday ? 'brand' : dateColor} style={styles.date}>
+            {formatDateTitle(day.date, i18n.language, 'short')}
+            {isToday && ` · ${t('agenda.today')}`}
+          </Text>
+          {day.blockedDay ? (
+            <Badge tone="warning" label={t('agenda.blocked.title')} />
+          ) : (
+            <Text variant="hint" color="textSecondary">
+              {day.hours || count > 0
+                ? t('agenda.bookingCount', { count })
+                : t('agenda.closedDay.title')}
+            </Text>
+          )}
+        </Touchable>
+      </GroupedListItem>
+    </View>
   );
 }
 
@@ -71,7 +76,7 @@ export function WeekList({
         />
       )}
       renderItem={({ item, index, section }) => (
-        <GroupedListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
+        <GroupedListItem isFirst={false} isLast={index === section.data.length - 1}>
           <AppointmentRow
             appointment={item}
             details={describeAppointment(item, board)}
@@ -84,14 +89,14 @@ export function WeekList({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: 0 },
+  list: { paddingTop: spacing.sm },
+  day: { marginTop: spacing.sm },
   heading: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: 14,
   },
   date: { flex: 1 },
 });
