@@ -6,11 +6,12 @@ import type { DayStatistics } from '../../api/statistics';
 import { Badge, Card, Text } from '../../components';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing, useTheme } from '../../theme';
-import { findPeakHour } from './figures';
+import { findPeakHour, padHours } from './figures';
 
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 6;
+const MIN_HOUR_COUNT = 7;
 
 /** Arrivals per hour. It scrolls sideways when a long day doesn't fit. */
 export function HourChart({ hours }: { hours: DayStatistics['joinCountByHour'] }) {
@@ -30,7 +31,7 @@ export function HourChart({ hours }: { hours: DayStatistics['joinCountByHour'] }
         <Badge label={t('statistics.byHour.peak', { hour: peak.hour })} />
       </View>
       <ScrollView horizontal contentContainerStyle={styles.columns}>
-        {hours.map((hourCount, index) => {
+        {padHours(hours, MIN_HOUR_COUNT).map((hourCount, index) => {
           const { hour, joinCount } = hourCount;
           const height = Math.max(MIN_BAR_HEIGHT, (joinCount / peak.joinCount) * MAX_BAR_HEIGHT);
           return (

@@ -21,6 +21,7 @@ import {
   Skeleton,
   SkeletonBlock,
   SkeletonRows,
+  StatCardRow,
 } from '../../components';
 import { useDayKey } from '../../hooks/useDayKey';
 import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChange';
@@ -30,9 +31,28 @@ import { DayOverview } from './DayOverview';
 import { HistoryRow } from './HistoryRow';
 import { StatisticsHeader } from './StatisticsHeader';
 
-const SKELETON = [104, 104, 210, 150].map((height, index) => (
-  <SkeletonBlock key={index} height={height} borderRadius={radius.stat} />
-));
+const SKELETON = (
+  <>
+    <StatCardRowSkeleton />
+    <StatCardRowSkeleton />
+    <SkeletonBlock height={210} borderRadius={radius.card} />
+    <SkeletonBlock height={150} borderRadius={radius.card} />
+  </>
+);
+
+function StatCardRowSkeleton() {
+  const card = (
+    <View style={styles.statCard}>
+      <SkeletonBlock height={104} borderRadius={radius.stat} />
+    </View>
+  );
+  return (
+    <StatCardRow>
+      {card}
+      {card}
+    </StatCardRow>
+  );
+}
 
 export function StatisticsScreen() {
   const { t } = useTranslation();
@@ -138,6 +158,7 @@ export function StatisticsScreen() {
 
 const styles = StyleSheet.create({
   overview: { gap: 10 },
+  statCard: { flex: 1 },
   historyLabel: { paddingTop: 10, paddingBottom: spacing.sm },
   historyStatus: { paddingTop: spacing.md },
 });
