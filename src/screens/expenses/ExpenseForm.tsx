@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAmount } from '../../../common/money';
 import {
-  Button,
   DateTimeField,
   Field,
   FormScreen,
   FormTextField,
   Header,
+  IconButton,
   SegmentedControl,
 } from '../../components';
 import { MoneyField, PaymentMethodPicker } from '../../components/money';
@@ -68,9 +68,18 @@ export function ExpenseForm({
     }
   }, [deletionStep, navigation]);
 
+  const deleteButton = deletion && (
+    <IconButton
+      icon={Trash}
+      label={deletion.label}
+      variant="header"
+      onPress={() => setDeletionStep('confirming')}
+    />
+  );
+
   return (
     <FormScreen
-      header={<Header leading="back" title={title} subtitle={subtitle} />}
+      header={<Header leading="back" title={title} subtitle={subtitle} trailing={deleteButton} />}
       submitLabel={t('common.save')}
       error={formState.errors.root?.message}
       isDirty={formState.isDirty && deletionStep !== 'done'}
@@ -154,14 +163,6 @@ export function ExpenseForm({
           />
         )}
       />
-      {deletion && (
-        <Button
-          label={deletion.label}
-          icon={Trash}
-          variant="dangerLink"
-          onPress={() => setDeletionStep('confirming')}
-        />
-      )}
       {deletion && deletionStep === 'confirming' && (
         <DeleteExpenseSheet
           deletion={deletion}

@@ -6,7 +6,7 @@ import type { MonthSummary } from '../../api/expenses';
 import { Header, Pill, Text } from '../../components';
 import { MonthStepper } from '../../components/MonthStepper';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 
 interface ExpensesHeaderProps {
   month: string;
@@ -23,8 +23,13 @@ export function ExpensesHeader({
 }: ExpensesHeaderProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const formatTerm = (cents: number | undefined) =>
-    cents === undefined ? '…' : formatAmount(cents);
+  const formula =
+    summary &&
+    t('expenses.summary.formula', {
+      takings: formatAmount(summary.inCents),
+      business: formatAmount(summary.businessOutCents),
+      personal: formatAmount(summary.personalOutCents),
+    });
   return (
     <Header
       leading="menu"
@@ -41,27 +46,25 @@ export function ExpensesHeader({
     >
       <MonthStepper month={month} surface="header" onChange={onMonthChange} />
       <View accessible style={styles.hero}>
-        <Text variant="label" color="onHeader">
-          {t('expenses.summary.left')}
-        </Text>
+        <Text color="onHeader">{t('expenses.summary.left')}</Text>
         <Text
           variant={isNarrow ? 'display' : 'hero'}
           color="onHeader"
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {summary ? formatMoney(summary.leftCents) : 'R$ …'}
+          {summary ? formatMoney(summary.leftCents) : '—'}
         </Text>
-        <Text variant="hint" color="onHeader">
-          {t('expenses.summary.formula', {
-            takings: formatTerm(summary?.inCents),
-            business: formatTerm(summary?.businessOutCents),
-            personal: formatTerm(summary?.personalOutCents),
-          })}
+        <Text variant="hint" color="onHeader" style={styles.formula}>
+          {formula}
         </Text>
       </View>
     </Header>
   );
 }
 
-const styles = StyleSheet.create({ hero: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  hero: { paddingVertical: spacing.xs },
+  // Keeps the header's height while a month loads.
+  formula: { minHeight: typography.hint.lineHeight, marginTop: spacing.xs },
+});
