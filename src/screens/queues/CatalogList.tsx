@@ -28,7 +28,7 @@ interface CatalogListProps<Item> {
   icon: IconComponent;
   query: QueryResult<Item[]>;
   Editor: ComponentType<EditorProps<Item>>;
-  getRowProps?(item: Item, index: number): Pick<RowProps, 'hint' | 'trailing'>;
+  getRowProps?(item: Item, index: number): Pick<RowProps, 'icon' | 'hint' | 'trailing'>;
 }
 
 const SKELETON = (
@@ -88,8 +88,8 @@ export function CatalogList<Item extends CatalogItem>({
             renderItem={({ item, index }) => (
               <GroupedListItem isFirst={index === 0} isLast={index === items.length - 1}>
                 <Row
-                  {...getRowProps?.(item, index)}
                   icon={icon}
+                  {...getRowProps?.(item, index)}
                   label={item.name}
                   onPress={() => setEditor({ item })}
                 />

@@ -16,6 +16,7 @@ import {
 } from '../../api/queues';
 import { IconButton } from '../../components';
 import { showErrorToast } from '../../components/showErrorToast';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAppDispatch } from '../../store';
 import { DISABLED_OPACITY } from '../../theme';
 import { CatalogList } from './CatalogList';
@@ -38,6 +39,7 @@ function QueueEditor(props: EditorProps<Queue>) {
 export function QueueList({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowScreen();
   const query = useGetQueuesQuery();
   const [reorderQueues, { isLoading: isReordering }] = useReorderQueuesMutation();
   const queues = query.currentData ?? [];
@@ -82,6 +84,7 @@ export function QueueList({ header }: { header: ReactNode }) {
       query={query}
       Editor={QueueEditor}
       getRowProps={(queue, index) => ({
+        icon: isNarrow ? undefined : ListOrdered,
         hint: t('catalog.queues.codes', { letter: queue.letter }),
         trailing: queues.length > 1 && renderMoveButtons(queue, index),
       })}

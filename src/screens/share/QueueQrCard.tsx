@@ -6,13 +6,16 @@ import type { BoardQueue } from '../../api/board';
 import type { Business } from '../../api/business';
 import { BusinessLogo, Card, Notice, RowLabel, Text } from '../../components';
 import { QrCode } from '../../components/QrCode';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { radius, sizes, spacing, useTheme } from '../../theme';
 
 const QR_SIZE = 208;
+const NARROW_QR_SIZE = 168;
 
 export function QueueQrCard({ business, queue }: { business: Business; queue: BoardQueue }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card>
       <View style={styles.identity}>
@@ -23,7 +26,7 @@ export function QueueQrCard({ business, queue }: { business: Business; queue: Bo
         <QrCode
           value={queue.publicUrl}
           label={t('share.qrLabel', { queueName: queue.name })}
-          size={QR_SIZE}
+          size={isNarrow ? NARROW_QR_SIZE : QR_SIZE}
         />
       </View>
       <Text color="textSecondary" isCentered>
