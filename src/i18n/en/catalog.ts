@@ -12,8 +12,7 @@ export const catalog: Translation<typeof source> = {
     delete: 'Delete queue',
     empty: 'No queues yet',
     placeholder: 'E.g. Haircut',
-    description:
-      'Each queue has its own letter and QR code. Tap a queue to rename it: both stay the same.',
+    description: 'Tap a queue to rename it. Its ticket letter and QR code stay the same.',
     deleteMessage: "This queue's link and posters stop working. Its history is kept.",
     codes: 'Tickets {{letter}}001, {{letter}}002…',
     moveUp: 'Move {{name}} up',
@@ -27,7 +26,7 @@ export const catalog: Translation<typeof source> = {
     empty: 'No services yet',
     placeholder: 'E.g. Haircut and beard',
     description:
-      'The price is filled in at the register. The duration is used for bookings and for the wait estimate.',
+      'List what you offer: the price goes to the register, and the duration to bookings and the wait estimate.',
     deleteMessage: 'It leaves the list. Payments and bookings already recorded stay as they are.',
     price: 'Price',
     duration: 'Duration in minutes',

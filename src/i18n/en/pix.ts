@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const pix: Translation<typeof source> = {
   title: 'PIX key',
-  rowHint: 'For the QR code with the amount, on finishing',
+  rowHint: 'Charge customers by QR code',
   codeLabel: 'PIX QR code for {{amount}}',
   copy: 'Copy code',
   copied: 'Copied',

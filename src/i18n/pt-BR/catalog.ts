@@ -10,7 +10,7 @@ export const catalog = {
     empty: 'Nenhuma fila ainda',
     placeholder: 'Ex.: Corte',
     description:
-      'Cada fila tem sua letra e seu QR code. Toque em uma fila para trocar o nome: os dois continuam iguais.',
+      'Toque em uma fila para trocar o nome. A letra das senhas e o QR code dela não mudam.',
     deleteMessage: 'O link e os cartazes desta fila param de funcionar. O histórico fica guardado.',
     codes: 'Senhas {{letter}}001, {{letter}}002…',
     moveUp: 'Subir {{name}}',
@@ -24,7 +24,7 @@ export const catalog = {
     empty: 'Nenhum serviço ainda',
     placeholder: 'Ex.: Corte e barba',
     description:
-      'O preço já vem preenchido no caixa. A duração vale para a agenda e para a estimativa de espera.',
+      'Cadastre o que você oferece: o preço vai para o caixa, e a duração, para a agenda e a previsão de espera.',
     deleteMessage: 'Ele sai da lista. Os pagamentos e horários já registrados não mudam.',
     price: 'Preço',
     duration: 'Duração em minutos',

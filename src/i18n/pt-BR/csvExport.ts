@@ -1,6 +1,6 @@
 export const csvExport = {
   title: 'Exportar o mês',
-  hint: 'Planilhas CSV que abrem no Excel',
+  hint: 'Planilhas CSV para o Excel',
   takings: { label: 'Entradas', hint: 'Cada serviço cobrado', fileName: 'entradas' },
   cashMoves: {
     label: 'Sangrias e vales',

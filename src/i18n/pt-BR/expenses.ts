@@ -51,7 +51,7 @@ export const expenses = {
     totalAmount: 'Valor total',
     scope: 'Conta',
     kind: 'Tipo',
-    kindHint: 'As fixas você copia para o mês seguinte com um toque.',
+    kindHint: 'Dá para copiar as fixas para o mês seguinte.',
     instalments: 'Parcelas',
     singlePayment: 'À vista',
     instalmentCount: '{{count}} parcelas',

@@ -1,6 +1,6 @@
 export const pix = {
   title: 'Chave PIX',
-  rowHint: 'Para o QR code com o valor, ao finalizar',
+  rowHint: 'Cobre o cliente por QR code',
   codeLabel: 'QR code do PIX de {{amount}}',
   copy: 'Copiar código',
   copied: 'Copiado',
