@@ -8,7 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { radius, sizes, spacing, useTheme, useThemedStyles, type Theme } from '../theme';
@@ -38,7 +38,8 @@ const REPLACEMENT_DELAY_MS = 100;
 /** True from a sheet's unmount until the end of that commit. */
 let isSheetUnmounting = false;
 
-function useShowOnMount(sheetRef: RefObject<ActionSheetRef | null>): void {
+/** Shows the ActionSheet on mount, and again after a change of `sheetKey` remounts it. */
+function useShowOnMount(sheetRef: RefObject<ActionSheetRef | null>, sheetKey: number): void {
   useEffect(() => {
     // ActionSheet avoids only a keyboard that opens after it has mounted.
     Keyboard.dismiss();
@@ -54,7 +55,7 @@ function useShowOnMount(sheetRef: RefObject<ActionSheetRef | null>): void {
       isSheetUnmounting = true;
       Promise.resolve().then(() => (isSheetUnmounting = false));
     };
-  }, [sheetRef]);
+  }, [sheetRef, sheetKey]);
 }
 
 /** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet ... />}`. */
@@ -79,7 +80,9 @@ export function Sheet({
   useEffect(() => {
     latestProps.current = { isDirty, onClose };
   });
-  useShowOnMount(sheetRef);
+  // An open ActionSheet keeps its offset when the window rotates, which can leave it off screen.
+  const { width: windowWidth } = useWindowDimensions();
+  useShowOnMount(sheetRef, windowWidth);
 
   const hideSheet = () => sheetRef.current?.hide();
   const requestClose = () => {
@@ -101,6 +104,7 @@ export function Sheet({
 
   return (
     <ActionSheet
+      key={windowWidth}
       ref={sheetRef}
       gestureEnabled
       disableElevation
@@ -156,7 +160,8 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.md,
       paddingLeft: spacing.xl,
       paddingRight: spacing.sm,
-      paddingBottom: spacing.sm,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.md,
     },
     titles: { flex: 1 },
     content: { gap: spacing.md, paddingHorizontal: spacing.xl },
