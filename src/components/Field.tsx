@@ -53,6 +53,7 @@ export const createInputBoxStyles = ({ colors, scheme }: Theme) =>
       borderRadius: radius.control,
       backgroundColor: scheme === 'dark' ? colors.page : colors.card,
     },
-    focused: { borderColor: colors.brand },
+    // A red or orange `brand` border would be indistinguishable from `invalid`.
+    focused: { borderColor: colors.text },
     invalid: { borderColor: colors.danger },
   });

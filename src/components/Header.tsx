@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   leading: { marginLeft: -10, marginRight: 2 },
-  titles: { flex: 1 },
-  trailing: { maxWidth: '52%', marginLeft: spacing.sm },
+  titles: { flex: 1, minWidth: 104 },
+  trailing: { flexShrink: 1, maxWidth: '52%', marginLeft: spacing.sm },
 });

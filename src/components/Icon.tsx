@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes, useTheme, type ColorRole } from '../theme';
 
@@ -14,5 +15,7 @@ interface IconProps {
 /** Decorative: the control around an icon carries the accessible name. */
 export function Icon({ icon: Glyph, color = 'text', size = sizes.icon }: IconProps) {
   const { colors } = useTheme();
-  return <Glyph aria-hidden color={colors[color]} size={size} />;
+  return <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />;
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,10 +12,12 @@ interface NoticeProps {
   message: string | undefined;
   tone?: Tone;
   icon?: IconComponent;
+  /** For a notice inside a `Touchable`. */
+  hasChevron?: boolean;
 }
 
 /** A tinted inline message. By default it is an error, which screen readers announce. */
-export function Notice({ message, tone = 'danger', icon = CircleAlert }: NoticeProps) {
+export function Notice({ message, tone = 'danger', icon = CircleAlert, hasChevron }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_ROLES[tone];
   useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
@@ -32,6 +35,7 @@ export function Notice({ message, tone = 'danger', icon = CircleAlert }: NoticeP
       <Text variant="label" color={foreground} style={styles.message}>
         {message}
       </Text>
+      {hasChevron && <Icon icon={ChevronRight} color={foreground} />}
     </View>
   );
 }

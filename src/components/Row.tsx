@@ -12,6 +12,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface RowProps {
   label: string;
   hint?: string;
+  isHintSingleLine?: boolean;
   icon?: IconComponent;
   /** Colours the tile. `danger` colours the label too. */
   tone?: Tone;
@@ -33,6 +34,7 @@ const CONTROL_LABEL_PROPS: TouchableProps = { accessible: false, role: 'none', t
 export function Row({
   label,
   hint,
+  isHintSingleLine,
   icon,
   tone,
   value,
@@ -45,7 +47,12 @@ export function Row({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <RowLabel label={label} hint={hint} color={tone === 'danger' ? 'danger' : 'text'} />
+      <RowLabel
+        label={label}
+        hint={hint}
+        isHintSingleLine={isHintSingleLine}
+        color={tone === 'danger' ? 'danger' : 'text'}
+      />
       {value !== undefined && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}

@@ -36,7 +36,7 @@ export function TextField({
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
-        {icon && <Icon icon={icon} color={isFocused ? 'brand' : 'textSecondary'} />}
+        {icon && <Icon icon={icon} color={isFocused ? 'text' : 'textSecondary'} />}
         {!!prefix && (
           <Text variant="input" color="textSecondary">
             {prefix}

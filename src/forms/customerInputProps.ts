@@ -7,7 +7,7 @@ export const CUSTOMER_NAME_INPUT_PROPS = {
 } as const;
 
 export const CUSTOMER_PHONE_INPUT_PROPS = {
-  placeholder: '(11) 91234-5678',
+  placeholder: '(00) 00000-0000',
   keyboardType: 'phone-pad',
   autoComplete: 'off',
 } as const;

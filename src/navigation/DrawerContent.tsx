@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   items: { gap: 2, padding: spacing.md },
   item: {
-    minHeight: sizes.button,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
