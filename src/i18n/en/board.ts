@@ -63,6 +63,7 @@ export const board: Translation<typeof source> = {
     opensLater: 'Opens {{date}}, {{time}}',
   },
   empty: {
+    counterMessage: 'Whoever you add at the counter appears here.',
     title: 'Nobody waiting',
     message: 'Whoever joins by QR code or at the counter shows up here at once.',
     action: "Show the queue's QR",

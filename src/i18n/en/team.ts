@@ -6,6 +6,7 @@ export const team: Translation<typeof source> = {
   hint: 'Invite and remove attendants',
   members: 'People',
   pendingInvites: 'Pending invites',
+  noAttendants: 'Just you, for now',
   attendantAccess:
     "Attendants call tickets, book times and record payments. Register totals, expenses, statistics and the business's settings are yours alone.",
   invite: {

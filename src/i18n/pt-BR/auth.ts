@@ -10,7 +10,7 @@ export const auth = {
     tagline: 'Fila, agenda e caixa do seu negócio.',
     submit: 'Entrar',
     forgotPassword: 'Esqueci minha senha',
-    noAccount: 'Primeira vez aqui, ou recebeu um convite?',
+    noAccount: 'Primeira vez ou recebeu um convite?',
     sessionExpired: 'Sua sessão terminou. Entre de novo: nada foi perdido.',
   },
   signUp: {
@@ -20,7 +20,7 @@ export const auth = {
   },
   reset: {
     title: 'Redefinir senha',
-    subtitle: 'Vamos enviar um código para o seu e-mail.',
+    subtitle: 'Você recebe um código por e-mail.',
     sendCode: 'Enviar código',
     codeSent: 'Se {{email}} tiver uma conta, o código chega em instantes e vale por 15 minutos.',
     code: 'Código recebido',

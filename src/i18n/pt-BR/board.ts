@@ -62,11 +62,12 @@ export const board = {
   empty: {
     title: 'Ninguém esperando',
     message: 'Quem entrar pelo QR ou pelo balcão aparece aqui na hora.',
+    counterMessage: 'Quem você adicionar no balcão aparece aqui.',
     action: 'Mostrar QR da fila',
   },
   noQueues: {
     title: 'Nenhuma fila ainda',
-    message: 'O dono cria a primeira em Filas e serviços, no menu.',
+    message: 'O responsável cria a primeira em Filas e serviços, no menu.',
   },
   queue: {
     open: 'Link da fila',

@@ -34,7 +34,7 @@ export const errors = {
   invalid_pix_email: 'Confira o e-mail, sem acentos, como nome@exemplo.com.',
   invalid_pix_random: 'A chave aleatória tem 32 letras e números. Copie do app do banco.',
   subscription_expired: 'A assinatura terminou.',
-  server_error: 'O servidor não respondeu como devia. Tente de novo.',
+  server_error: 'Tivemos um problema por aqui. Tente de novo em instantes.',
   email_taken: 'Este e-mail já tem uma conta.',
   invalid_invite: 'Este convite não existe, já foi usado ou venceu.',
   already_member: 'Você já faz parte de um negócio.',

@@ -9,7 +9,7 @@ export const help = {
   commonQuestions: 'Dúvidas comuns',
   openArea: 'Abrir {{area}}',
   nextTopic: 'Próximo assunto',
-  moduleOff: 'Este módulo está desligado. O responsável liga em $t(settings.title).',
+  moduleOff: 'Este módulo está desligado. O responsável pode ligá-lo em $t(settings.title).',
   noResults: {
     title: 'Nada encontrado',
     message: 'Tente outra palavra, como "senha" ou "PIX".',

@@ -3,6 +3,7 @@ export const team = {
   hint: 'Convide e remova atendentes',
   members: 'Pessoas',
   pendingInvites: 'Convites pendentes',
+  noAttendants: 'Só você, por enquanto',
   attendantAccess:
     'Atendentes chamam senhas, marcam horários e registram pagamentos. Os totais do caixa, as despesas, as estatísticas e os ajustes do negócio são só seus.',
   invite: {

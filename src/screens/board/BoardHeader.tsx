@@ -9,6 +9,7 @@ import type { BoardQueue, BoardSnapshot } from '../../api/board';
 import type { ServicePoint } from '../../api/servicePoints';
 import { ChoiceSheet, Header, IconButton, Pill } from '../../components';
 import { preferencesChanged } from '../../features/preferences';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAppDispatch } from '../../store';
 import { spacing } from '../../theme';
 import { getWaitingTickets } from './boardModel';
@@ -25,6 +26,7 @@ export function BoardHeader({ board, queue, servicePoint, onOpenQueueSheet }: Bo
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const servicePointIcon = useIsNarrowScreen() ? undefined : Armchair;
 
   return (
     <Header
@@ -35,7 +37,7 @@ export function BoardHeader({ board, queue, servicePoint, onOpenQueueSheet }: Bo
         servicePoint && (
           <Pill
             surface="header"
-            icon={Armchair}
+            icon={servicePointIcon}
             trailingIcon={ChevronDown}
             label={servicePoint.name}
             aria-label={`${t('board.servicePoint')}: ${servicePoint.name}`}

@@ -46,8 +46,7 @@ export function CurrentTicketCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isBusy, runGuarded } = useGuardedAction();
-  const isNarrowScreen = useIsNarrowScreen();
-  const RepeatButton = isNarrowScreen ? IconButton : Button;
+  const RepeatButton = useIsNarrowScreen() ? IconButton : Button;
   const runAction = (action: TicketAction) => runGuarded(() => actions.runAction(action, ticket));
 
   const isCalled = ticket.state === 'called';
@@ -59,22 +58,18 @@ export function CurrentTicketCard({
   );
   const details = joinDetails(
     queueName,
-    t('board.waited', { minuteCount }),
+    minuteCount > 0 ? t('board.waited', { minuteCount }) : undefined,
     describeTicket(ticket, t),
   );
 
   return (
     <Card style={[styles.card, { borderColor: isCalled ? colors.brand : colors.success }]}>
       <View>
-        <View style={[styles.title, isNarrowScreen && styles.stackedTitle]}>
-          <View style={[styles.identity, !isNarrowScreen && styles.identityInRow]}>
-            <Text variant="hero">{ticket.code}</Text>
-            <Text variant="title" style={styles.name}>
-              {ticket.name}
-            </Text>
-          </View>
+        <View style={styles.codeRow}>
+          <Text variant="hero">{ticket.code}</Text>
           <StateBadge ticket={ticket} />
         </View>
+        <Text variant="title">{ticket.name}</Text>
         <Text variant="hint" color="textSecondary">
           {details}
         </Text>
@@ -113,18 +108,13 @@ export function CurrentTicketCard({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1.5, borderRadius: radius.hero },
-  title: { flexDirection: 'row', alignItems: 'flex-start', columnGap: spacing.sm },
-  // Beside the badge, a large font scale would break the code across two lines.
-  stackedTitle: { flexDirection: 'column-reverse' },
-  identityInRow: { flex: 1 },
-  identity: {
-    maxWidth: '100%',
+  codeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   mainButton: { flex: 1 },
 });

@@ -56,7 +56,7 @@ export function QueueBoard({ board, queue, onRefresh }: QueueBoardProps) {
       {board.availability.status === 'day_blocked' && <BlockedTodayBanner today={board.dayKey} />}
       {queue.isPaused && (
         <Touchable style={styles.notice} onPress={openQueueSheet}>
-          <Notice tone="warning" icon={CirclePause} message={t('board.queue.paused')} />
+          <Notice tone="warning" icon={CirclePause} hasChevron message={t('board.queue.paused')} />
         </Touchable>
       )}
       <ActiveTickets

@@ -37,11 +37,11 @@ export function TicketCode({ ticket }: { ticket: Ticket }) {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 56,
+    minWidth: 58,
     minHeight: sizes.tile,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.tile,
   },
 });

@@ -11,6 +11,7 @@ import { addTicketWrite, type Ticket } from '../../api/tickets';
 import { EmptyState, PullToRefresh, screenStyles, SectionLabel, Text } from '../../components';
 import { useServerNow } from '../../features/connection';
 import { usePendingEntries } from '../../features/outbox';
+import { useSubscription } from '../../hooks/useSubscription';
 import { spacing } from '../../theme';
 import { SetupChecklist } from '../help/SetupChecklist';
 import { getWaitingGroup, getWaitingTickets } from './boardModel';
@@ -43,6 +44,33 @@ function useSections(queue: BoardQueue): Section[] {
   return sections.filter((section) => section.data.length > 0);
 }
 
+/** Offers the QR code, unless a blocked day or an expired subscription has disabled its link. */
+function EmptyQueue({ queue }: { queue: BoardQueue }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isExpired = useSubscription()?.status === 'expired';
+  const title = t('board.empty.title');
+  if (queue.availability.status === 'day_blocked') {
+    return <EmptyState icon={Coffee} title={title} />;
+  }
+  if (isExpired) {
+    return <EmptyState icon={Coffee} title={title} message={t('board.empty.counterMessage')} />;
+  }
+  return (
+    <EmptyState
+      icon={Coffee}
+      title={title}
+      message={t('board.empty.message')}
+      action={{
+        label: t('board.empty.action'),
+        icon: QrCode,
+        onPress: () =>
+          navigation.navigate('Drawer', { screen: 'Share', params: { queueId: queue.id } }),
+      }}
+    />
+  );
+}
+
 interface WaitingListProps {
   queue: BoardQueue;
   header: ReactElement;
@@ -53,7 +81,6 @@ interface WaitingListProps {
 
 export function WaitingList({ queue, header, onOpenMenu, onRefresh }: WaitingListProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const sections = useSections(queue);
   const lastWaitingSection = sections
     .filter(({ key }) => key !== 'pending' && key !== 'scheduled')
@@ -72,19 +99,7 @@ export function WaitingList({ queue, header, onOpenMenu, onRefresh }: WaitingLis
       contentContainerStyle={screenStyles.content}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon={Coffee}
-          title={t('board.empty.title')}
-          message={t('board.empty.message')}
-          action={{
-            label: t('board.empty.action'),
-            icon: QrCode,
-            onPress: () =>
-              navigation.navigate('Drawer', { screen: 'Share', params: { queueId: queue.id } }),
-          }}
-        />
-      }
+      ListEmptyComponent={<EmptyQueue queue={queue} />}
       ListFooterComponent={sections.length + queue.tickets.length === 0 ? <SetupChecklist /> : null}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>

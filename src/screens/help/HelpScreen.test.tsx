@@ -42,6 +42,15 @@ test("a topic whose module is off says so, and doesn't link to it", async () => 
   expect(screen.queryByRole('button', { name: 'Open Expenses' })).toBeNull();
 });
 
+test('a topic whose module is off takes the owner to Settings', async () => {
+  await openHelp();
+  await pressButton(/Track expenses/);
+
+  await pressButton('Open Settings');
+
+  expect(screen.getByRole('switch', { name: 'Expenses' })).toBeOnTheScreen();
+});
+
 test("an attendant's guide omits the owner's topics", async () => {
   await openHelp({ isAttendant: true });
 

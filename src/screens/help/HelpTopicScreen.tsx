@@ -21,7 +21,7 @@ import { useTopics } from './topics';
 export function HelpTopicScreen({ navigation, route }: StackScreenProps<'HelpTopic'>) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { business } = useAccount();
+  const { business, isOwner } = useAccount();
   const { topicId } = route.params;
   const topics = useTopics();
   const topicIndex = topics.findIndex(({ id }) => id === topicId);
@@ -30,7 +30,7 @@ export function HelpTopicScreen({ navigation, route }: StackScreenProps<'HelpTop
   const isModuleOff = module !== undefined && !business?.modules[module];
   const { title, summary, steps } = t(`help.topics.${topicId}`, { returnObjects: true });
 
-  const areaButton = area && !isModuleOff && (
+  const areaButton = area && (
     <Button
       label={t('help.openArea', { area: t(area.labelKey) })}
       size="large"
@@ -39,10 +39,19 @@ export function HelpTopicScreen({ navigation, route }: StackScreenProps<'HelpTop
     />
   );
 
+  const settingsButton = isOwner && (
+    <Button
+      label={t('help.openArea', { area: t('settings.title') })}
+      size="large"
+      style={screenStyles.mainAction}
+      onPress={() => navigation.popTo('Drawer', { screen: 'Settings' })}
+    />
+  );
+
   return (
     <ScrollScreen
       header={<Header leading="back" title={title} subtitle={summary} />}
-      footer={areaButton}
+      footer={isModuleOff ? settingsButton : areaButton}
     >
       {isModuleOff && <Notice tone="info" message={t('help.moduleOff')} />}
       <TopicPhoto topicId={topicId} />

@@ -30,6 +30,7 @@ export function AccountSection() {
           tone="neutral"
           label={t('common.signOut')}
           hint={user?.email}
+          isHintSingleLine
           onPress={() => setOpenSheet('signOut')}
         />
         <Row

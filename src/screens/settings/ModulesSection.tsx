@@ -1,6 +1,6 @@
-import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
 import type { Business } from '../../api/business';
@@ -32,7 +32,7 @@ export function ModulesSection({ business }: { business: Business }) {
   return (
     <RowGroup title={t('settings.sections.modules')}>
       <ModuleRow name="agenda" icon={CalendarDays} tone="booking" business={business} />
-      <ModuleRow name="register" icon={Banknote} tone="success" business={business} />
+      <ModuleRow name="register" icon={Wallet} tone="success" business={business} />
       <ModuleRow name="expenses" icon={Receipt} tone="info" business={business} />
     </RowGroup>
   );

@@ -31,7 +31,7 @@ export function SubscriptionNotice() {
       style={styles.notice}
       onPress={() => navigation.navigate('Subscription')}
     >
-      <Notice tone={isExpired ? 'warning' : 'info'} icon={Crown} message={message} />
+      <Notice tone={isExpired ? 'warning' : 'info'} icon={Crown} hasChevron message={message} />
     </Touchable>
   );
 }

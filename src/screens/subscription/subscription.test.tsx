@@ -33,7 +33,7 @@ async function startApp({
 
 async function openPaywall(options = {}) {
   const server = await startApp(options);
-  await pressButton("Show the queue's QR");
+  await openDrawerItem('QR code and link');
   return server;
 }
 
@@ -63,6 +63,22 @@ test('a trial that ends while Share is open locks it', async () => {
   await advanceTime(60_000);
 
   expect(queryQrCode()).toBeNull();
+  expect(screen.getByText('No active subscription')).toBeVisible();
+});
+
+test('after expiry the empty board offers no QR code', async () => {
+  await startApp();
+
+  expect(screen.getByText('Whoever you add at the counter appears here.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: "Show the queue's QR" })).toBeNull();
+});
+
+test("after expiry the queue's link sheet opens the subscription", async () => {
+  await startApp();
+  await pressButton('Queue link');
+
+  await pressButton('Subscribe');
+
   expect(screen.getByText('No active subscription')).toBeVisible();
 });
 

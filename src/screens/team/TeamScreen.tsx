@@ -2,6 +2,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ import {
 import {
   Badge,
   Button,
+  EmptyState,
   Header,
   IconButton,
   QueryState,
@@ -47,6 +49,7 @@ export function TeamScreen() {
       icon={UserRound}
       label={member.displayName}
       hint={member.email}
+      isHintSingleLine
       trailing={
         member.role === 'owner' ? (
           <Badge label={t('common.roles.owner')} />
@@ -101,7 +104,17 @@ export function TeamScreen() {
                   )
                 }
               </QueryState>
-              <Text color="textSecondary">{t('team.attendantAccess')}</Text>
+              {members.length === 1 ? (
+                <EmptyState
+                  icon={Users}
+                  title={t('team.noAttendants')}
+                  message={t('team.attendantAccess')}
+                />
+              ) : (
+                <Text variant="hint" color="textSecondary">
+                  {t('team.attendantAccess')}
+                </Text>
+              )}
             </>
           )}
         </QueryState>
