@@ -2,9 +2,10 @@ import hashlib
 import ipaddress
 import logging
 import time
+from functools import cache
 from typing import TYPE_CHECKING
 
-from django.core.cache import BaseCache, cache
+from django.core.cache import BaseCache, caches
 from django.core.cache.backends.locmem import LocMemCache
 from redis import RedisError
 from rest_framework.request import Request
@@ -19,6 +20,15 @@ IPV6_PREFIX_LENGTH = 64
 
 # While Redis is down a shop must keep working, and password guesses must stay limited.
 process_cache = LocMemCache(__name__, {"OPTIONS": {"MAX_ENTRIES": 10_000}})
+
+
+@cache
+def get_shared_cache() -> BaseCache:
+    """Return one cache backend, and so one Redis connection pool, for the whole process.
+
+    Django's `cache` creates one per async task, which would hold a connection per open stream.
+    """
+    return caches.create_connection("default")
 
 
 class AddressThrottle(SimpleRateThrottle):
@@ -46,7 +56,7 @@ class AddressThrottle(SimpleRateThrottle):
         window_index = int(time.time() // self.duration)
         key = f"throttle:{self.scope}:{window_index}:{hashlib.sha256(client_id).hexdigest()}"
         try:
-            request_count = self._increment_counter(cache, key)
+            request_count = self._increment_counter(get_shared_cache(), key)
         except (RedisError, ValueError) as error:
             # ValueError: Redis restarted or evicted the key between the two calls.
             logger.warning("Throttle %s counts in this process: %s", self.scope, error)

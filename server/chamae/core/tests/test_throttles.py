@@ -1,8 +1,12 @@
+from functools import partial
+from unittest.mock import Mock
+
 import pytest
-from django.core.cache import cache
+from django.core.cache import caches
 from redis import RedisError
 
-from chamae.core.throttles import process_cache
+from chamae.core.throttles import PublicReadThrottle, get_shared_cache, process_cache
+from tests.support.concurrency import run_in_parallel
 
 pytestmark = pytest.mark.usefixtures("clock")
 
@@ -46,8 +50,18 @@ def test_limit_holds_in_one_process_while_the_cache_fails(
     def fail_increment(key):
         raise error_class
 
-    monkeypatch.setattr(cache, "incr", fail_increment)
+    monkeypatch.setattr(get_shared_cache(), "incr", fail_increment)
     process_cache.clear()
     exhaust_limit(anonymous_client)
 
     assert request_reset(anonymous_client) == 429
+
+
+def test_requests_in_new_threads_open_no_cache_connection(monkeypatch, rf):
+    count_request = partial(PublicReadThrottle().allow_request, rf.get("/"), None)
+    count_request()
+    create_connection = Mock(wraps=caches.create_connection)
+    monkeypatch.setattr(caches, "create_connection", create_connection)
+
+    assert run_in_parallel([count_request] * 2) == [True, True]
+    assert create_connection.call_count == 0
