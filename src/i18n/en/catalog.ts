@@ -12,7 +12,8 @@ export const catalog: Translation<typeof source> = {
     delete: 'Delete queue',
     empty: 'No queues yet',
     placeholder: 'E.g. Haircut',
-    description: 'Tap a queue to rename it. Its ticket letter and QR code stay the same.',
+    description:
+      'Each queue has its own letter and QR code. Tap a queue to rename it: both stay the same.',
     deleteMessage: "This queue's link and posters stop working. Its history is kept.",
     codes: 'Tickets {{letter}}001, {{letter}}002…',
     moveUp: 'Move {{name}} up',

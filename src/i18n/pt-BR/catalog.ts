@@ -10,7 +10,7 @@ export const catalog = {
     empty: 'Nenhuma fila ainda',
     placeholder: 'Ex.: Corte',
     description:
-      'Toque em uma fila para trocar o nome. A letra das senhas e o QR code dela não mudam.',
+      'Cada fila tem sua letra e seu QR code. Toque no nome para trocá-lo: a letra e o QR code não mudam.',
     deleteMessage: 'O link e os cartazes desta fila param de funcionar. O histórico fica guardado.',
     codes: 'Senhas {{letter}}001, {{letter}}002…',
     moveUp: 'Subir {{name}}',
