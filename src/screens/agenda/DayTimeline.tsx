@@ -11,10 +11,18 @@ import { useThemedStyles, type Theme } from '../../theme';
 import type { DayViewProps } from './DayView';
 import { describeAppointment } from './describeAppointment';
 import { AppointmentBlock, LunchBlock } from './TimelineBlocks';
-import { getBlockMinutes, getMinuteHeight, listHourStarts, assignColumns } from './timelineLayout';
+import {
+  assignColumns,
+  findUpcomingStart,
+  getBlockMinutes,
+  getMinuteHeight,
+  listHourStarts,
+} from './timelineLayout';
 
 const LABEL_WIDTH = 52;
 const NOW_DOT_SIZE = 10;
+/** How much of the timeline stays visible above the time that it opens on. */
+const FOCUS_MARGIN = 140;
 
 export function DayTimeline(props: DayViewProps & { isBookable: boolean }) {
   const { day, board, isBookable, onOpenAppointment, onRefresh } = props;
@@ -39,8 +47,9 @@ export function DayTimeline(props: DayViewProps & { isBookable: boolean }) {
   function scrollToFocusOnce() {
     if (!hasScrolled.current) {
       hasScrolled.current = true;
-      const offset = isNowVisible ? nowOffset : getOffset(day.appointments[0]?.start ?? firstHour);
-      scrollRef.current?.scrollTo({ y: Math.max(0, offset - hourHeight), animated: false });
+      const defaultTime = isNowVisible ? now : (day.appointments[0]?.start ?? firstHour);
+      const offset = getOffset(findUpcomingStart(day.appointments, now) ?? defaultTime);
+      scrollRef.current?.scrollTo({ y: Math.max(0, offset - FOCUS_MARGIN), animated: false });
     }
   }
 

@@ -1,5 +1,10 @@
 import { getWeekRange } from './calendarDates';
-import { assignColumns, getMinuteHeight, listHourStarts } from './timelineLayout';
+import {
+  assignColumns,
+  findUpcomingStart,
+  getMinuteHeight,
+  listHourStarts,
+} from './timelineLayout';
 
 function createBooking(time: string, durationMin: number) {
   const start = `2027-01-09T${time}:00Z`;
@@ -27,6 +32,14 @@ test('simultaneous bookings share the width, and a later one has all of it', () 
 
 test('a short booking enlarges the scale until its block is a touch target', () => {
   expect(getMinuteHeight([createBooking('14:00', 60), createBooking('15:00', 20)])).toBe(2.6);
+});
+
+test('the timeline opens on the first booking that has not ended', () => {
+  const bookings = [createBooking('09:00', 30), createBooking('14:00', 30)];
+
+  const start = findUpcomingStart(bookings, Date.parse('2027-01-09T10:00:00Z'));
+
+  expect(start).toBe(Date.parse('2027-01-09T14:00:00Z'));
 });
 
 test('a Sunday belongs to the week that started on the Monday before', () => {

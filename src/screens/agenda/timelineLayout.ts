@@ -37,6 +37,12 @@ export function listHourStarts({ hours, appointments }: AgendaDay, timeZone: str
   return Array.from({ length: hourCount }, (_, index) => firstHour + index * HOUR_MS);
 }
 
+/** The start of the current or next booking, in epoch milliseconds. Expects them by start time. */
+export function findUpcomingStart(appointments: Booking[], now: number): number | undefined {
+  const booking = appointments.find(({ end }) => Date.parse(end) > now);
+  return booking && Date.parse(booking.start);
+}
+
 /** Puts simultaneous bookings, of different queues, side by side. Expects them by start time. */
 export function assignColumns<Item extends Booking>(appointments: Item[]): Placement<Item>[] {
   const placements: Placement<Item>[] = [];
