@@ -28,7 +28,6 @@ export async function captureVariants(page: Page, area: string, name: string, de
   const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
   await mkdir(path.join(areaDirectory, 'variants'), { recursive: true });
   const images: Buffer[] = [];
-  // An open sheet keeps its offset when the viewport grows, so the phone's sizes only shrink.
   for (const viewport of VIEWPORTS[device]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark'] as const) {
