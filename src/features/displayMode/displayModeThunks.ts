@@ -1,15 +1,8 @@
 import type { Schemas } from '../../../common/api/types';
 import type { DisplayKind } from '../../../common/display';
-import {
-  createStreamController,
-  type StreamController,
-  type StreamOptions,
-} from '../../../common/reconnect';
 import type { ApiRequest } from '../../api/client';
 import { displaysApi } from '../../api/displays';
 import { createLocalError } from '../../api/errors';
-import { createEventStreamTransport } from '../../api/eventStream';
-import { API_BASE_PATH } from '../../config/api';
 import type { AppThunk } from '../../store';
 import { displayModeEnded, displayModeStarted, pinRefused } from './displayModeSlice';
 
@@ -40,17 +33,6 @@ export const endDisplayMode =
     dispatch(displaysApi.endpoints.stopAppDisplay.initiate(undefined, { track: false }));
     await flushStorage();
   };
-
-export const createDisplayStream =
-  <Snapshot>(
-    token: string,
-    handlers: Omit<StreamOptions<Snapshot>, 'transport'>,
-  ): AppThunk<StreamController> =>
-  (_dispatch, _getState, { apiClient: { serverUrl } }) =>
-    createStreamController({
-      ...handlers,
-      transport: createEventStreamTransport(`${serverUrl}${API_BASE_PATH}/business/events`, token),
-    });
 
 /** Rejects with an `ApiError`. */
 export const issueStationTicket =

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { StreamStatus } from '../../../common/reconnect';
-import { createDisplayStream } from '../../features/displayMode';
+import { openBusinessStream } from '../../features/connection/businessStream';
 import { useAppDispatch } from '../../store';
 
 export interface DisplayStream<Snapshot> {
@@ -20,7 +19,7 @@ export function useDisplayStream<Snapshot>(token: string): DisplayStream<Snapsho
     const updateStream = (change: DisplayStream<Snapshot>) =>
       setStream((current) => ({ ...current, ...change }));
     const controller = dispatch(
-      createDisplayStream<Snapshot>(token, {
+      openBusinessStream<Snapshot>(token, {
         onSnapshot: (snapshot) => updateStream({ snapshot, refusalStatus: undefined }),
         onStatusChange: (status) => updateStream({ status }),
         onRefusal(refusalStatus) {
@@ -31,15 +30,7 @@ export function useDisplayStream<Snapshot>(token: string): DisplayStream<Snapsho
         },
       }),
     );
-    const subscription = AppState.addEventListener(
-      'change',
-      (appState) => appState === 'active' && controller.connect(),
-    );
-    controller.connect();
-    return () => {
-      subscription.remove();
-      controller.stop();
-    };
+    return controller.stop;
   }, [dispatch, token]);
 
   return stream;

@@ -54,11 +54,12 @@
 
 .details {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
 }
 
 .subtitle {
-  flex: 1;
+  flex: 1 1 9em;
   min-width: 0;
   padding: 2px 8px 2px 0;
   font-size: 0.875rem;
