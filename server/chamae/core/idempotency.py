@@ -33,14 +33,16 @@ def idempotent(render_replay: ReplayRenderer | None = None) -> Callable[[Handler
 
     The record is inserted last, in the write's own transaction. A repeated request therefore runs
     the handler, fails in it or on the record's primary key, rolls back, and then replays. Handlers
-    must have no effect outside the database before commit.
+    must have no effect outside the database before commit. Any refusal rolls the whole write back,
+    so a service on a hot path can skip its savepoint.
     """
 
     def decorate(handler: HandlerT) -> HandlerT:
         @wraps(handler)
         def handle(view: ApiView, request: Request, **path_parameters: Any) -> Response:
             if HEADER_NAME not in request.headers:
-                return handler(view, request, **path_parameters)
+                with transaction.atomic():
+                    return handler(view, request, **path_parameters)
 
             identity = {"scope_id": view.get_idempotency_scope_id(), "key": _parse_key(request)}
             request_digest = _compute_request_digest(request)

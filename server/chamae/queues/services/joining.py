@@ -13,10 +13,10 @@ from chamae.core.errors import ConflictError
 from chamae.queues import selectors
 from chamae.queues.models import PRIORITY_LETTER, EventType, Queue, Ticket, TicketSource
 from chamae.queues.services.events import record_ticket_event
-from chamae.queues.services.locks import lock_queue
+from chamae.queues.services.locks import lock_waiting_rows
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def join_queue(
     *,
     business: Business,
@@ -30,9 +30,8 @@ def join_queue(
     joined_at: datetime | None = None,
 ) -> Ticket:
     """Add a walk-in. `ticket_id` and `joined_at` come from a device that may have been offline."""
-    queue = lock_queue(business, queue_id)
+    queue, waiting_rows = lock_waiting_rows(business, queue_id)
     now = timezone.now()
-    waiting_rows = selectors.list_waiting_rows(queue.id)
     _check_availability(queue, source, len(waiting_rows), now)
 
     joined_at = min(joined_at or now, now)
