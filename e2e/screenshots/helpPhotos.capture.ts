@@ -77,7 +77,7 @@ async function captureAfterSteps(page: Page, steps: Step[]): Promise<Buffer> {
 /** Android needs an extra library for WebP, so the images are PNGs with a palette. */
 async function writeImage(image: Sharp, filePath: string): Promise<void> {
   await mkdir(path.dirname(filePath), { recursive: true });
-  await image.png({ palette: true, quality: 80, dither: 0.5 }).toFile(filePath);
+  await image.png({ palette: true, quality: 100, effort: 10, dither: 0.5 }).toFile(filePath);
 }
 
 /** The TV rotates through the queues, and only the first has people waiting. */
