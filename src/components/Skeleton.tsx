@@ -54,8 +54,19 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }) {
   );
 }
 
+/** The shape of a form's labelled fields. Use it inside a `Skeleton`. */
+export function SkeletonFields({ fieldCount = 5 }: { fieldCount?: number }) {
+  return Array.from({ length: fieldCount }, (_, index) => (
+    <View key={index} style={styles.field}>
+      <SkeletonBlock width="30%" height={12} />
+      <SkeletonBlock height={sizes.input} borderRadius={radius.control} />
+    </View>
+  ));
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  field: { gap: spacing.sm, paddingVertical: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ColorRole, type TextVariant } from '../theme';
+import { useTheme, type ColorRole, type TextVariant } from '../theme';
+import { useTypography } from './contentScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,11 +11,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const variantStyle = useTypography(variant);
   return (
     <NativeText
       {...props}
       style={[
-        typography[variant],
+        variantStyle,
         styles.base,
         isCentered && styles.centered,
         { color: colors[color] },

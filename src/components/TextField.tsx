@@ -4,7 +4,8 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { spacing, typography, useTheme, useThemedStyles } from '../theme';
+import { spacing, useTheme, useThemedStyles } from '../theme';
+import { useTypography } from './contentScale';
 import { createInputBoxStyles, Field, type FieldProps } from './Field';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
@@ -30,6 +31,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const inputTypography = useTypography('input');
   const boxStyles = useThemedStyles(createInputBoxStyles);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -57,7 +59,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.text }]}
+          style={[inputTypography, styles.input, { color: colors.text }]}
         />
         {secureTextEntry && (
           <IconButton
@@ -73,7 +75,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {
-    ...typography.input,
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',

@@ -7,6 +7,7 @@ export * from './ChoiceChips';
 export * from './ChoiceField';
 export * from './ChoiceSheet';
 export * from './ConfirmSheet';
+export { ContentScaleContext } from './contentScale';
 export * from './DateTimeField';
 export * from './Divider';
 export * from './EmptyState';

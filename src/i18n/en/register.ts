@@ -12,8 +12,12 @@ export const register: Translation<typeof source> = {
     open: 'Expected in the drawer',
     closed: 'Expected at closing',
   },
-  formula:
-    'Float\u00a0{{float}} + cash\u00a0{{cash}} − withdrawals\u00a0{{withdrawals}} − advances\u00a0{{advances}}',
+  formula: {
+    float: 'Float\u00a0{{amount}}',
+    cash: '+ cash\u00a0{{amount}}',
+    withdrawals: '− withdrawals\u00a0{{amount}}',
+    advances: '− advances\u00a0{{amount}}',
+  },
   takings: 'Takings',
   counted: 'Counted',
   difference: {

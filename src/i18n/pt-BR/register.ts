@@ -9,8 +9,12 @@ export const register = {
     open: 'Deve ter na gaveta',
     closed: 'Devia ter na gaveta',
   },
-  formula:
-    'Troco\u00a0{{float}} + dinheiro\u00a0{{cash}} − sangria\u00a0{{withdrawals}} − vale\u00a0{{advances}}',
+  formula: {
+    float: 'Troco\u00a0{{amount}}',
+    cash: '+ dinheiro\u00a0{{amount}}',
+    withdrawals: '− sangria\u00a0{{amount}}',
+    advances: '− vale\u00a0{{amount}}',
+  },
   takings: 'Entrou no caixa',
   counted: 'Contado',
   difference: {

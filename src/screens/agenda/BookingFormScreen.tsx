@@ -17,6 +17,7 @@ import {
   screenStyles,
   ScrollScreen,
   showToast,
+  SkeletonFields,
   Text,
 } from '../../components';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -108,7 +109,7 @@ function BookingFlow({
   }
   return (
     <ScrollScreen header={header}>
-      <QueryState query={servicesQuery}>
+      <QueryState query={servicesQuery} skeleton={<SkeletonFields />}>
         {() =>
           openingHours.length === 0 ? (
             <MissingHours />
@@ -129,7 +130,7 @@ export function BookingFormScreen(props: ScreenProps) {
   const { t } = useTranslation();
   const title = t(props.route.params.appointment ? 'agenda.form.editTitle' : 'agenda.newBooking');
   return (
-    <BoardGate header={<Header leading="back" title={title} />}>
+    <BoardGate header={<Header leading="back" title={title} />} skeleton={<SkeletonFields />}>
       {(board) => <BookingFlow {...props} board={board} title={title} />}
     </BoardGate>
   );

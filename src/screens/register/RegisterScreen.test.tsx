@@ -114,3 +114,13 @@ test('a float corrected offline shows as pending in the list', async () => {
     /to be sent.*R\$\s80,00/,
   );
 });
+
+test('the drawer formula omits zero terms', async () => {
+  const { server, openRegisterScreen } = startServer();
+  const body = { ...register, advanceCents: 2550, expectedCents: 7450 };
+  server.setRoute('GET /register', () => ({ status: 200, body }));
+
+  await openRegisterScreen();
+
+  expect(screen.getByText('Float 100 − advances 25,50')).toBeOnTheScreen();
+});

@@ -20,15 +20,20 @@ export const MOVEMENT_TILES = {
   countedAmount: { icon: Lock, tone: 'neutral' },
 } as const;
 
-/** Such as "Troco 100 + dinheiro 270,50 − sangria 30 − vale 50". */
+/** Such as "Troco 100 + dinheiro 270,50 − sangria 30 − vale 50". Omits zero terms after the float. */
 export function describeDrawerFormula(register: RegisterSummary, t: TFunction): string {
-  const formatTerm = (cents: number) => formatAmount(cents).replace(/,00$/, '');
-  return t('register.formula', {
-    float: formatTerm(register.openingFloatCents),
-    cash: formatTerm(register.takingsCentsByMethod.cash),
-    withdrawals: formatTerm(register.withdrawalCents),
-    advances: formatTerm(register.advanceCents),
-  });
+  const terms = [
+    ['float', register.openingFloatCents],
+    ['cash', register.takingsCentsByMethod.cash],
+    ['withdrawals', register.withdrawalCents],
+    ['advances', register.advanceCents],
+  ] as const;
+  return terms
+    .filter(([term, cents]) => term === 'float' || cents !== 0)
+    .map(([term, cents]) =>
+      t(`register.formula.${term}`, { amount: formatAmount(cents).replace(/,00$/, '') }),
+    )
+    .join(' ');
 }
 
 export function describeDifference(differenceCents: number, t: TFunction) {

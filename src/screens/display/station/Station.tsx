@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -15,6 +15,7 @@ import { formatTime } from '../../../../common/format';
 import { useAdapters } from '../../../adapters';
 import {
   BusinessLogo,
+  ContentScaleContext,
   EmptyState,
   IconButton,
   Notice,
@@ -25,6 +26,9 @@ import { spacing, useTheme } from '../../../theme';
 import { describeWait } from '../describeWait';
 import { StationForm } from './StationForm';
 import { TicketCard } from './TicketCard';
+
+const MIN_TABLET_SIDE = 600;
+const TABLET_SCALE = 1.4;
 
 interface StationProps {
   snapshot: StationSnapshot;
@@ -74,6 +78,8 @@ function ClosedState({ snapshot }: { snapshot: StationSnapshot }) {
 
 export function Station({ snapshot, isStale, token, onExit }: StationProps) {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const [ticket, setTicket] = useState<IssuedTicket>();
   const [formKey, setFormKey] = useState(0);
   const resetStation = useCallback(() => {
@@ -101,16 +107,18 @@ export function Station({ snapshot, isStale, token, onExit }: StationProps) {
   }
 
   return (
-    <ScrollScreen header={<StationHeader snapshot={snapshot} onExit={onExit} />}>
-      {isStale && (
-        <Notice
-          tone="warning"
-          icon={WifiOff}
-          message={t('display.states.stale', { time: updateTime })}
-        />
-      )}
-      <View style={styles.content}>{renderContent()}</View>
-    </ScrollScreen>
+    <ContentScaleContext value={isTablet ? TABLET_SCALE : 1}>
+      <ScrollScreen header={<StationHeader snapshot={snapshot} onExit={onExit} />}>
+        {isStale && (
+          <Notice
+            tone="warning"
+            icon={WifiOff}
+            message={t('display.states.stale', { time: updateTime })}
+          />
+        )}
+        <View style={styles.content}>{renderContent()}</View>
+      </ScrollScreen>
+    </ContentScaleContext>
   );
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectFeaturedQueue, type TvSnapshot } from '../../../../common/display';
 import { formatTime } from '../../../../common/format';
-import { BusinessLogo, IconButton, Notice } from '../../../components';
+import { BusinessLogo, ContentScaleContext, IconButton, Notice } from '../../../components';
 import { useTheme } from '../../../theme';
 import { CurrentCall } from './CurrentCall';
 import { JoinCard } from './JoinCard';
@@ -14,6 +14,9 @@ import { Bookings, NextTickets, RecentCalls } from './Lists';
 import { getUnit, TvText, UnitContext } from './scale';
 import { useCallAnnouncer } from './useCallAnnouncer';
 import { useSnapshotClock } from './useSnapshotClock';
+
+/** The layout unit, in dp, above which the offline notice grows with the panel. */
+const NOTICE_BASE_UNIT = 9;
 
 interface TvPanelProps {
   snapshot: TvSnapshot;
@@ -67,13 +70,15 @@ export function TvPanel({ snapshot, isStale, onExit }: TvPanelProps) {
           </View>
           <CurrentCall snapshot={snapshot} />
           {isStale && (
-            <Notice
-              tone="warning"
-              icon={WifiOff}
-              message={t('display.states.stale', {
-                time: formatTime(serverTime, business.timezone),
-              })}
-            />
+            <ContentScaleContext value={Math.max(1, unit / NOTICE_BASE_UNIT)}>
+              <Notice
+                tone="warning"
+                icon={WifiOff}
+                message={t('display.states.stale', {
+                  time: formatTime(serverTime, business.timezone),
+                })}
+              />
+            </ContentScaleContext>
           )}
           {!isLandscape && lists}
           <View style={[styles.row, spacing, { height: 10.8 * unit }]}>
