@@ -153,6 +153,28 @@ export async function fillBusiness(owner: Owner, names: SampleNames) {
   };
 }
 
+/** Returns the page of one ticket in each final state, and leaves one more ticket called. */
+export async function addEndedTickets(owner: Owner, names: SampleNames) {
+  async function addCalledTicket(...actions: string[]) {
+    const { id, notifyToken } = await joinQueue(owner.queue, { name: names.priorityCustomer });
+    await callNextTicket(owner);
+    for (const action of actions) {
+      await owner.api.post(`/tickets/${id}/${action}`, {});
+    }
+    return `/t/${notifyToken}`;
+  }
+
+  const { notifyToken } = await joinQueue(owner.queue, { name: names.priorityCustomer });
+  await anonymousApi.delete(`/public/tickets/${notifyToken}`);
+  return {
+    cancelledTicket: `/t/${notifyToken}`,
+    doneTicket: await addCalledTicket('arrived', 'finish'),
+    noShowTicket: await addCalledTicket('noshow'),
+    gaveUpTicket: await addCalledTicket('gaveup'),
+    calledTicket: await addCalledTicket(),
+  };
+}
+
 /** Pairs a display with no browser, and returns its token. */
 export async function createDisplayToken(owner: Owner, kind: string, name: string) {
   const { token, userCode } = await anonymousApi.post<Schemas['StartedPairing']>(

@@ -15,7 +15,7 @@ import {
   TIME_ZONE,
 } from '../support';
 import { expireTrial } from '../support/subscription';
-import { ALL_MODULES, fillBusiness } from './sampleBusiness';
+import { addEndedTickets, ALL_MODULES, fillBusiness } from './sampleBusiness';
 import { LONG_NAMES } from './sampleData';
 import {
   createAccountSample,
@@ -64,6 +64,10 @@ const SAMPLE_FACTORIES: Record<SampleName, () => Promise<Sample>> = {
     const date = DateTime.now().setZone(TIME_ZONE).toISODate();
     await owner.api.post('/blocked-days', { date, reason: 'Feriado' });
     return createOwnerSample(owner, {}, LONG_NAMES.display);
+  },
+  async ended() {
+    const owner = await createOwner();
+    return createOwnerSample(owner, await addEndedTickets(owner, LONG_NAMES));
   },
   attendant: async () =>
     createAccountSample(await createAttendant(await createModuleOwner(), LONG_NAMES.attendant)),

@@ -24,6 +24,7 @@ export type SampleName =
   | 'idle'
   | 'expired'
   | 'blocked'
+  | 'ended'
   | 'attendant'
   | 'onboarding'
   | 'removed'
@@ -37,6 +38,10 @@ export type PageName =
   | 'calledTicket'
   | 'nearTicket'
   | 'waitingTicket'
+  | 'doneTicket'
+  | 'noShowTicket'
+  | 'gaveUpTicket'
+  | 'cancelledTicket'
   | 'notices';
 
 /** A device's stored credentials and the URLs of one business. */

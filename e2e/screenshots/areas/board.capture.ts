@@ -1,7 +1,7 @@
 import { board, common, finish, money, outbox } from '../../../src/i18n/pt-BR';
 import { LONG_NAMES } from '../sampleData';
 import { defineArea } from '../scenes';
-import { disconnectNetwork, fillField } from '../steps';
+import { disconnectNetwork, fillField, waitForText } from '../steps';
 
 const addOfflineTicket = [
   board.form.addTitle,
@@ -22,6 +22,10 @@ defineArea('board', {
   'queue-sheet': { samples: ['filled', 'expired'], steps: [board.queue.open] },
   'waiting-ticket-menu': { steps: [LONG_NAMES.priorityCustomer] },
   'called-ticket-menu': { samples: ['pale'], steps: ['Opções da senha'] },
+  'undo-bar': {
+    samples: ['ended'],
+    steps: ['Opções da senha', board.actions.skip, waitForText(common.undo)],
+  },
   'add-ticket': {
     samples: ['filled', 'pale'],
     hasOfflineState: true,

@@ -33,6 +33,7 @@ defineArea('display-pages', {
     hasOfflineState: true,
     dataUrl: /\/events$/,
   },
+  'station-phone': { page: '/station', steps: [waitForText(display.station.submit)] },
 });
 
 // The station scenes add tickets to the `idle` sample, so they run last.
@@ -60,5 +61,6 @@ defineArea('displays', {
     steps: [...startMode('station'), ...takeTicket],
   },
   'station-ticket': { page: '/station', device: 'tablet', samples: ['idle'], steps: takeTicket },
+  'station-ticket-phone': { page: '/station', samples: ['idle'], steps: takeTicket },
   'exit-sheet': { steps: [...startMode('station'), display.exit.title] },
 });
