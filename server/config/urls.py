@@ -4,13 +4,14 @@ from chamae.businesses.views.logo import serve_logo
 from chamae.core.views import UnknownRouteView, check_health
 
 api_patterns = [
+    # First, because a request keeps every pattern that it was tried on, and streams live for hours.
+    path("", include("chamae.board.urls")),
     path("", include("chamae.accounts.urls")),
     path("", include("chamae.businesses.urls")),
     path("", include("chamae.appointments.urls")),
     path("", include("chamae.expenses.urls")),
     path("", include("chamae.displays.urls")),
     path("", include("chamae.registers.urls")),
-    path("", include("chamae.board.urls")),
     path("", include("chamae.reports.urls")),
     path("public/", include("chamae.public.urls")),
 ]
