@@ -1,4 +1,4 @@
-"""Routes event streams to Django's ASGI handler and all other requests to a bounded thread pool."""
+"""Runs Django in bounded thread pools, and event streams on the event loop."""
 
 import gc
 import os
@@ -15,7 +15,7 @@ from whitenoise import WhiteNoise
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django_wsgi_application = get_wsgi_application()
 
-from chamae.board.streams.asgi import StreamHandler, handle_lifespan  # noqa: E402
+from chamae.board.streams.asgi import handle_lifespan, relay_stream  # noqa: E402
 
 STREAM_PATH_PATTERN = re.compile(r"/api/v1/(business|queues/[^/]+)/events")
 
@@ -27,7 +27,6 @@ def add_security_headers(headers: Headers, file_path: str, url: str) -> None:
     headers["X-Content-Type-Options"] = "nosniff"
 
 
-stream_application = StreamHandler()
 static_application: Any = WhiteNoise(
     django_wsgi_application,
     root=settings.WEB_BUILD_DIRECTORY,
@@ -37,6 +36,8 @@ static_application: Any = WhiteNoise(
     mimetypes={".wav": "audio/wav", ".webmanifest": "application/manifest+json"},
 )
 request_application = WSGIMiddleware(static_application, workers=settings.REQUEST_THREAD_COUNT)
+# A thread of its own, so that staff don't queue behind every stream that reconnects at once.
+stream_application = WSGIMiddleware(static_application, workers=1)
 
 # Open streams hold many long-lived objects, and a full collection stops every thread while it
 # visits them. The default threshold is 700.
@@ -48,6 +49,6 @@ async def application(scope: Any, receive: Any, send: Any) -> None:
     if scope["type"] == "lifespan":
         await handle_lifespan(receive, send)
     elif scope.get("method") == "GET" and STREAM_PATH_PATTERN.fullmatch(scope["path"]):
-        await stream_application(scope, receive, send)
+        await relay_stream(stream_application, scope, receive, send)
     else:
         await request_application(scope, receive, send)

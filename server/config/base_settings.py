@@ -32,7 +32,6 @@ INSTALLED_APPS = [
     "chamae.public",
 ]
 
-# Every entry must be async-capable: a sync-only middleware would hold a thread per event stream.
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -77,7 +76,9 @@ DATABASE_POOL_SIZE = 10
 def build_database_settings(database_url: str) -> dict[str, Any]:
     database: dict[str, Any] = environ.Env.db_url_config(database_url)
     database["CONN_HEALTH_CHECKS"] = True
-    database.setdefault("OPTIONS", {})["pool"] = {
+    # Allows prepared statements. Django's own cursors bind on the client, and never prepare.
+    database.setdefault("OPTIONS", {})["prepare_threshold"] = 0
+    database["OPTIONS"]["pool"] = {
         "min_size": 1,
         "max_size": DATABASE_POOL_SIZE,
         "timeout": 5,

@@ -4,7 +4,7 @@ from chamae.businesses.views.logo import serve_logo
 from chamae.core.views import UnknownRouteView, check_health
 
 api_patterns = [
-    # First, because a request keeps every pattern that it was tried on, and streams live for hours.
+    # First, because patterns are tried in order and these routes are the most frequent.
     path("", include("chamae.board.urls")),
     path("", include("chamae.accounts.urls")),
     path("", include("chamae.businesses.urls")),

@@ -9,6 +9,7 @@ from django.shortcuts import get_object_or_404
 from chamae.appointments.models import Appointment
 from chamae.businesses.models import BlockedDay, Business
 from chamae.businesses.schedule import ONE_DAY, Shift, get_shift, to_instant
+from chamae.core.compiled_queries import compile_model_query
 
 RELATED_NAMES = ("queue", "service", "series", "ticket")
 
@@ -37,15 +38,31 @@ def get_day_start(business: Business, day_key: date) -> datetime:
     return max(midnight, previous_shift.hours.end) if previous_shift else midnight
 
 
+def get_day_bounds(business: Business, day_key: date) -> tuple[datetime, datetime]:
+    return get_day_start(business, day_key), get_day_start(business, day_key + ONE_DAY)
+
+
+def filter_appointments_between(
+    business: Business, start: datetime, end: datetime
+) -> QuerySet[Appointment]:
+    return Appointment.objects.filter(business=business, start__gte=start, start__lt=end)
+
+
 def filter_appointments(
     business: Business, start_date: date, end_date: date
 ) -> QuerySet[Appointment]:
     """Return the appointments of the business dates from `start_date` to `end_date` inclusive."""
-    return Appointment.objects.filter(
-        business=business,
-        start__gte=get_day_start(business, start_date),
-        start__lt=get_day_start(business, end_date + ONE_DAY),
-    )
+    start, end = get_day_start(business, start_date), get_day_start(business, end_date + ONE_DAY)
+    return filter_appointments_between(business, start, end)
+
+
+@compile_model_query(Appointment, "queue", "ticket")
+def list_board_appointments(
+    business: Business, start: datetime, end: datetime
+) -> QuerySet[Appointment]:
+    """Return the uncancelled appointments by start time, with the relations that a board reads."""
+    appointments = filter_appointments_between(business, start, end)
+    return appointments.filter(cancelled_at__isnull=True).order_by("start", "created_at")
 
 
 def load_appointments(business: Business, appointments: QuerySet[Appointment]) -> list[Appointment]:

@@ -6,7 +6,11 @@ from django.utils import timezone
 
 from chamae.appointments.models import Appointment, Series
 from chamae.appointments.services.series import SERIES_HORIZON, extend_series, get_series_end_date
-from chamae.appointments.services.tickets import filter_due_appointments, issue_due_tickets
+from chamae.appointments.services.tickets import (
+    TICKET_LEAD_TIME,
+    filter_due_appointments,
+    issue_due_tickets,
+)
 from chamae.businesses.models import Business
 from chamae.queues.tasks import PERSONAL_DATA_RETENTION
 
@@ -19,7 +23,8 @@ MAX_UTC_OFFSET = timedelta(days=1)
 def issue_due_booking_tickets() -> None:
     now = timezone.now()
     recent_appointments = Appointment.objects.filter(start__gte=now - MAX_DAY_LENGTH)
-    business_ids = filter_due_appointments(recent_appointments, now).values("business_id")
+    due_appointments = filter_due_appointments(recent_appointments, now + TICKET_LEAD_TIME)
+    business_ids = due_appointments.values("business_id")
     for business in Business.objects.filter(id__in=business_ids, agenda_enabled=True):
         issue_due_tickets(business=business)
 

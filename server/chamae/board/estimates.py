@@ -2,11 +2,15 @@
 
 from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from chamae.businesses.models import Business, Service
+from django.db.models import F, Q, QuerySet
+
+from chamae.businesses.models import Business
 from chamae.businesses.schedule import get_day_key, get_shift
-from chamae.businesses.services.catalog import filter_active_items
+from chamae.businesses.selectors import list_service_durations
+from chamae.core.compiled_queries import compile_row_query
 from chamae.queues.models import Ticket, TicketSource
 from chamae.queues.wait_estimate.estimator import WaitEstimates, estimate_waits
 from chamae.queues.wait_estimate.inputs import (
@@ -31,7 +35,6 @@ def load_wait_estimates(
     if not queue_ids:
         return WaitEstimates()
     shift = get_shift(business, get_day_key(business, now))
-    durations = filter_active_items(Service, business).values_list("duration_min", flat=True)
     calls = _list_recent_calls(queue_ids)
     state = BusinessState(
         now=now,
@@ -40,7 +43,7 @@ def load_wait_estimates(
         waiting_tickets=[_to_waiting_ticket(ticket) for ticket in waiting_tickets],
         upcoming_bookings=upcoming_bookings,
         recent_calls=[call for call in calls if call.service_point_id in service_point_ids],
-        configured_durations=list(durations),
+        configured_durations=list_service_durations(business),
         lunch=Lunch(shift.lunch.start, shift.lunch.end) if shift and shift.lunch else None,
         closes_at=shift.hours.end if shift else None,
     )
@@ -49,39 +52,27 @@ def load_wait_estimates(
 
 def _list_recent_calls(queue_ids: Sequence[UUID]) -> list[Call]:
     """Return the latest calls, oldest first."""
+    calls = map(Call._make, _list_call_rows(*queue_ids))
+    return sorted(calls, key=lambda call: call.called_at)[-RECENT_CALL_LIMIT:]
+
+
+# Not prepared: a plan for a queue with few calls may sort them all.
+@compile_row_query(prepare=False)
+def _list_call_rows(*queue_ids: UUID) -> QuerySet[Ticket, Any]:
     # A union of one limited scan of `ticket_recent_call` per queue. With `queue_id IN (...)`,
     # PostgreSQL would sort every call that the business ever made.
     first_rows, *other_rows = (
         Ticket.objects.filter(queue_id=queue_id, called_at__isnull=False)
+        .annotate(
+            ended_at=F("finished_at"),
+            has_arrived=Q(started_at__isnull=False),
+            is_booking=Q(source=TicketSource.BOOKING),
+        )
         .order_by("-called_at")
-        .values_list(
-            "queue_id",
-            "service_point_id",
-            "enqueued_at",
-            "called_at",
-            "finished_at",
-            "started_at",
-            "priority",
-            "source",
-            named=True,
-        )[:RECENT_CALL_LIMIT]
+        .values_list(*Call._fields)[:RECENT_CALL_LIMIT]
         for queue_id in queue_ids
     )
-    calls = [
-        Call(
-            queue_id=row.queue_id,
-            service_point_id=row.service_point_id,
-            enqueued_at=row.enqueued_at,
-            called_at=row.called_at,
-            ended_at=row.finished_at,
-            has_arrived=row.started_at is not None,
-            priority=row.priority,
-            is_booking=row.source == TicketSource.BOOKING,
-        )
-        for row in first_rows.union(*other_rows, all=True)
-        if row.called_at
-    ]
-    return sorted(calls, key=lambda call: call.called_at)[-RECENT_CALL_LIMIT:]
+    return first_rows.union(*other_rows, all=True)
 
 
 def _to_waiting_ticket(ticket: Ticket) -> WaitingTicket:

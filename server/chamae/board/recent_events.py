@@ -1,19 +1,21 @@
 """The events that apps and TVs announce."""
 
-from dataclasses import dataclass
 from datetime import datetime
+from typing import Any, NamedTuple
 from uuid import UUID
+
+from django.db.models import QuerySet
 
 from chamae.appointments.models import Appointment
 from chamae.businesses.models import Business
+from chamae.core.compiled_queries import compile_row_query
 from chamae.queues.models import EventType, TicketEvent, TicketSource
 
 ANNOUNCED_EVENT_TYPES = [EventType.JOIN, EventType.CALL, EventType.RECALL, EventType.BOOKING]
 RECENT_EVENT_COUNT = 20
 
 
-@dataclass(frozen=True)
-class RecentEvent:
+class RecentEvent(NamedTuple):
     sequence: int
     type: str
     occurred_at: datetime
@@ -29,12 +31,30 @@ class RecentEvent:
 
 def list_recent_events(business: Business, *, max_sequence: int) -> list[RecentEvent]:
     """Return the latest announced events, oldest first."""
+    rows = _list_event_rows(business, max_sequence)
+    appointment_ids = [appointment_id for appointment_id, *_ in rows if appointment_id]
+    appointments = {}
+    if appointment_ids:
+        appointments = Appointment.objects.select_related("queue").in_bulk(appointment_ids)
+
+    recent_events = []
+    for appointment_id, *columns in reversed(rows):
+        event = RecentEvent(*columns)
+        if appointment_id is None:
+            recent_events.append(event)
+        elif appointment := appointments.get(appointment_id):
+            recent_events.append(_build_booking_event(event, appointment))
+    return recent_events
+
+
+@compile_row_query()
+def _list_event_rows(business: Business, max_sequence: int) -> QuerySet[TicketEvent, Any]:
     events = TicketEvent.objects.filter(
         business=business, sequence__lte=max_sequence, type__in=ANNOUNCED_EVENT_TYPES
     )
     # A booking was announced when it was made, so its ticket is not announced as a join.
     events = events.exclude(type=EventType.JOIN, ticket__source=TicketSource.BOOKING)
-    rows = events.order_by("-sequence").values_list(
+    return events.order_by("-sequence").values_list(
         "appointment_id",
         "sequence",
         "type",
@@ -46,27 +66,11 @@ def list_recent_events(business: Business, *, max_sequence: int) -> list[RecentE
         "ticket_id",
         "ticket__code",
         "ticket__service_point__name",
-        named=True,
     )[:RECENT_EVENT_COUNT]
-    appointment_ids = [row.appointment_id for row in rows if row.appointment_id]
-    appointments = Appointment.objects.select_related("queue").in_bulk(appointment_ids)
-
-    recent_events = []
-    for row in reversed(rows):
-        if row.appointment_id is None:
-            recent_events.append(RecentEvent(*row[1:]))
-        elif appointment := appointments.get(row.appointment_id):
-            recent_events.append(_build_booking_event(row.sequence, row.occurred_at, appointment))
-    return recent_events
 
 
-def _build_booking_event(
-    sequence: int, occurred_at: datetime, appointment: Appointment
-) -> RecentEvent:
-    return RecentEvent(
-        sequence=sequence,
-        type=EventType.BOOKING,
-        occurred_at=occurred_at,
+def _build_booking_event(event: RecentEvent, appointment: Appointment) -> RecentEvent:
+    return event._replace(
         queue_id=appointment.queue_id,
         queue_name=appointment.queue.name,
         name=appointment.customer_name,

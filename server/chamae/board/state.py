@@ -6,14 +6,13 @@ from functools import lru_cache
 from threading import RLock
 from uuid import UUID
 
-from django.db.models import prefetch_related_objects
+from django.db.models import QuerySet, prefetch_related_objects
 from django.http import Http404
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from django.utils.functional import cached_property
 
 from chamae.appointments.models import Appointment
-from chamae.appointments.selectors import list_active_appointments
+from chamae.appointments.selectors import get_day_bounds, list_board_appointments
 from chamae.appointments.services.tickets import is_ticket_due, issue_due_tickets
 from chamae.board.bookings import list_upcoming_bookings
 from chamae.board.estimates import load_wait_estimates
@@ -25,11 +24,12 @@ from chamae.businesses.availability import (
 )
 from chamae.businesses.models import Business, ServicePoint
 from chamae.businesses.schedule import get_day_key, get_last_closed_day_key
-from chamae.businesses.services.catalog import filter_active_items
+from chamae.businesses.selectors import get_business, list_service_points
 from chamae.core.changes import get_change_version
+from chamae.core.compiled_queries import compile_model_query
 from chamae.queues.call_order import sort_by_call_order
 from chamae.queues.models import OPEN_STATES, Queue, Ticket, TicketSource, TicketState
-from chamae.queues.selectors import filter_active_queues, get_queue_availability
+from chamae.queues.selectors import get_queue_availability, list_active_queues
 from chamae.queues.services.day_close import expire_business_tickets
 from chamae.queues.wait_estimate.estimator import WaitRange
 
@@ -67,7 +67,7 @@ class BoardState:
 
     @cached_property
     def service_points(self) -> list[ServicePoint]:
-        return list(filter_active_items(ServicePoint, self.business))
+        return list_service_points(self.business)
 
     @cached_property
     def recent_events(self) -> list[RecentEvent]:
@@ -78,7 +78,7 @@ class BoardState:
         """Uncancelled ones, by start time. With the agenda off: none, and no query."""
         if not self.business.agenda_enabled:
             return []
-        return list_active_appointments(self.business, self.day_key, self.day_key)
+        return list_board_appointments(self.business, *get_day_bounds(self.business, self.day_key))
 
     @property
     def only_queue(self) -> QueueState:
@@ -111,9 +111,9 @@ def get_board_lock(business_id: UUID) -> RLock:
 @lru_cache(maxsize=32)
 def _load_board_state(business_id: UUID, version: int, current_second: int) -> BoardState:
     # `version` was read first, so the rows below are at least as new as it says.
-    business = get_object_or_404(Business, id=business_id)
+    business = get_business(business_id)
     now = timezone.now()
-    queues = list(filter_active_queues(business))
+    queues = list_active_queues(business)
     open_tickets = _list_open_tickets(queues)
     last_closed_day_key = get_last_closed_day_key(business, now)
     has_leftover_ticket = any(ticket.day_key <= last_closed_day_key for ticket in open_tickets)
@@ -144,9 +144,14 @@ def _load_board_state(business_id: UUID, version: int, current_second: int) -> B
     return board
 
 
+@compile_model_query(Ticket, "service_point")
+def _list_open_tickets_by_queue_id(*queue_ids: UUID) -> QuerySet[Ticket]:
+    # `queue_id__in` would try to convert each placeholder to a UUID.
+    return Ticket.objects.filter(queue__id__in=queue_ids, state__in=OPEN_STATES)
+
+
 def _list_open_tickets(queues: list[Queue]) -> list[Ticket]:
-    open_tickets = Ticket.objects.filter(queue__in=queues, state__in=OPEN_STATES)
-    tickets = list(open_tickets.select_related("service_point"))
+    tickets = _list_open_tickets_by_queue_id(*(queue.id for queue in queues)) if queues else []
     # Few tickets have an appointment, and a join would add its columns to every row.
     booking_tickets = [ticket for ticket in tickets if ticket.source == TicketSource.BOOKING]
     prefetch_related_objects(booking_tickets, "appointment")

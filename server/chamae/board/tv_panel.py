@@ -3,11 +3,14 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils.functional import cached_property
 
 from chamae.appointments.models import Appointment
 from chamae.board.recent_events import RecentEvent
 from chamae.board.state import BoardState, QueueState
+from chamae.businesses.models import Business
+from chamae.core.compiled_queries import compile_model_query
 from chamae.queues.call_order import CallRank, get_call_rank
 from chamae.queues.models import OPEN_STATES, EventType, Ticket, TicketEvent, TicketState
 
@@ -77,9 +80,7 @@ class TvPanel:
     @cached_property
     def _called_tickets(self) -> list[Ticket]:
         """Today's called tickets, latest call or recall first."""
-        events = TicketEvent.objects.filter(business=self.board.business, type__in=CALL_EVENT_TYPES)
-        events = events.select_related("ticket__queue", "ticket__service_point")
-        latest_events = events.order_by("-sequence")[:SCANNED_CALL_EVENT_COUNT]
+        latest_events = _list_call_events(self.board.business)
         return [
             ticket
             for ticket in dict.fromkeys(event.ticket for event in latest_events)
@@ -89,3 +90,9 @@ class TvPanel:
             and ticket.state != TicketState.WAITING
             and (ticket.day_key == self.board.day_key or ticket.state in OPEN_STATES)
         ]
+
+
+@compile_model_query(TicketEvent, "ticket__queue", "ticket__service_point")
+def _list_call_events(business: Business) -> QuerySet[TicketEvent]:
+    events = TicketEvent.objects.filter(business=business, type__in=CALL_EVENT_TYPES)
+    return events.order_by("-sequence")[:SCANNED_CALL_EVENT_COUNT]

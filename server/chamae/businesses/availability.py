@@ -2,11 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Any
 
 from django.db import models
+from django.db.models import QuerySet
 
-from chamae.businesses.models import Business
+from chamae.businesses.models import BlockedDay, Business
 from chamae.businesses.schedule import get_day_key, get_shift, iterate_shifts
+from chamae.core.compiled_queries import compile_row_query
 
 NEXT_OPENING_HORIZON_DAYS = 90
 
@@ -36,8 +39,7 @@ def is_day_blocked(business: Business, day_key: date) -> bool:
 
 def get_business_availability(business: Business, now: datetime) -> Availability:
     day_key = get_day_key(business, now)
-    blocked_days = business.blocked_days.filter(date__gte=day_key)
-    blocked_dates = set(blocked_days.values_list("date", flat=True)[:NEXT_OPENING_HORIZON_DAYS])
+    blocked_dates = {blocked_date for (blocked_date,) in _list_blocked_dates(business, day_key)}
 
     if day_key in blocked_dates:
         status = AvailabilityStatus.DAY_BLOCKED
@@ -51,6 +53,12 @@ def get_business_availability(business: Business, now: datetime) -> Availability
     else:
         status = AvailabilityStatus.OUTSIDE_OPENING_HOURS
     return Availability(status, next_opening_at=_find_next_opening(business, now, blocked_dates))
+
+
+@compile_row_query()
+def _list_blocked_dates(business: Business, first_date: date) -> QuerySet[BlockedDay, Any]:
+    blocked_days = BlockedDay.objects.filter(business=business, date__gte=first_date)
+    return blocked_days.values_list("date")[:NEXT_OPENING_HORIZON_DAYS]
 
 
 def _find_next_opening(

@@ -1,10 +1,15 @@
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from threading import Event
+from time import perf_counter
 from typing import Any
 
-from django.db import connection
+from django.db import DEFAULT_DB_ALIAS, connection, connections
+from psycopg import RawCursor
 from psycopg.abc import Buffer
 from psycopg.adapt import Loader
+
+Row = tuple[Any, ...]
 
 # Set while the LISTEN connection can't be opened. Requests then fail at once, where each would
 # hold a thread for the pool's timeout.
@@ -18,8 +23,24 @@ def get_connection_parameters() -> dict[str, Any]:
     return parameters
 
 
+def execute_statement(sql: str, values: Sequence[Any], *, prepare: bool = True) -> list[Row]:
+    """Run SQL that has `$1` placeholders in the current transaction, and return its rows.
+
+    Django's own cursor can neither prepare a statement nor read binary rows, which psycopg decodes
+    in C. JSON columns arrive decoded, and no field's `from_db_value` is applied.
+    """
+    database = connections[DEFAULT_DB_ALIAS]
+    database.ensure_connection()
+    start_time = perf_counter()
+    with database.wrap_database_errors, RawCursor(database.connection) as cursor:
+        rows = cursor.execute(sql, values, prepare=prepare, binary=True).fetchall()
+    if database.queries_logged:
+        database.queries_log.append({"sql": sql, "time": f"{perf_counter() - start_time:.3f}"})
+    return rows
+
+
 class UtcTimestampLoader(Loader):
-    """Parses `timestamptz` in C. Django's loader is pure Python, and a board reads hundreds."""
+    """Parses `timestamptz` in C. Django's loader is pure Python, and a list reads hundreds."""
 
     # Django keeps a loader only if this attribute equals the connection's time zone.
     timezone = UTC

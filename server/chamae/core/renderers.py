@@ -4,6 +4,8 @@ from typing import Any
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
 
+CONTAINER_TYPES = (dict, list, tuple)
+
 
 class CamelCaseRenderer(JSONRenderer):
     """Converts each distinct key once. The library's renderer runs a regex for every object."""
@@ -19,7 +21,12 @@ def camelize_name(name: str) -> str:
 
 def _camelize_keys(data: Any) -> Any:
     if isinstance(data, dict):
-        return {camelize_name(key): _camelize_keys(value) for key, value in data.items()}
+        return {
+            camelize_name(key): _camelize_keys(value)
+            if isinstance(value, CONTAINER_TYPES)
+            else value
+            for key, value in data.items()
+        }
     if isinstance(data, (list, tuple)):
         return [_camelize_keys(item) for item in data]
     return data

@@ -1,12 +1,13 @@
 """Output serialization for the routes that run on every ticket change."""
 
 from collections.abc import Callable
+from datetime import UTC
 from functools import cache
 from operator import attrgetter
 from typing import Any
 
 from django.utils.functional import cached_property
-from rest_framework.fields import Field, SkipField
+from rest_framework.fields import DateTimeField, Field, SkipField
 from rest_framework.serializers import Serializer
 
 AnyField = Field[Any, Any, Any, Any]
@@ -28,7 +29,7 @@ class RowSerializer(Serializer[Any]):
     @cached_property
     def _columns(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
         return [
-            (field_name, _select_getter(field), field.to_representation)
+            (field_name, _select_getter(field), _select_converter(field))
             for field_name, field in self.fields.items()
             if not field.write_only
         ]
@@ -48,3 +49,10 @@ def _select_getter(field: AnyField) -> Callable[[Any], Any]:
     if len(field.source_attrs) == 1 and type(field).get_attribute is Field.get_attribute:
         return attrgetter(field.source_attrs[0])
     return field.get_attribute
+
+
+def _select_converter(field: AnyField) -> Callable[[Any], Any]:
+    if isinstance(field, DateTimeField):
+        # With no `default_timezone`, DRF reads the current one from a thread local for each value.
+        return DateTimeField(default_timezone=UTC).to_representation
+    return field.to_representation

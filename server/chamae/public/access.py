@@ -3,13 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
+from django.db.models import QuerySet
 from django.utils.functional import cached_property
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from chamae.businesses.subscription import require_subscription
+from chamae.core.compiled_queries import compile_model_query, get_first_or_404
 from chamae.core.throttles import PublicReadThrottle, PublicWriteThrottle
 from chamae.core.views import ApiView
 from chamae.queues.models import Queue, Ticket
@@ -41,8 +42,7 @@ class PublicQueueView(PublicView):
 
     @cached_property
     def queue(self) -> Queue:
-        queues = Queue.objects.filter_active().select_related("business")
-        return get_object_or_404(queues, public_slug=self.kwargs["slug"].lower())
+        return get_first_or_404(_list_queues(self.kwargs["slug"].lower()))
 
 
 class PublicTicketView(PublicView):
@@ -50,12 +50,18 @@ class PublicTicketView(PublicView):
 
     @cached_property
     def ticket(self) -> Ticket:
-        tickets = Ticket.objects.filter(queue__archived_at__isnull=True)
-        return get_object_or_404(
-            tickets.select_related("queue__business", "service_point"),
-            notify_token=self.kwargs["notify_token"],
-        )
+        return get_first_or_404(_list_tickets(self.kwargs["notify_token"]))
 
     @property
     def queue(self) -> Queue:
         return self.ticket.queue
+
+
+@compile_model_query(Queue, "business")
+def _list_queues(public_slug: str) -> QuerySet[Queue]:
+    return Queue.objects.filter_active().filter(public_slug=public_slug)
+
+
+@compile_model_query(Ticket, "queue__business", "service_point")
+def _list_tickets(notify_token: str) -> QuerySet[Ticket]:
+    return Ticket.objects.filter(notify_token=notify_token, queue__archived_at__isnull=True)

@@ -1,6 +1,6 @@
 from dataclasses import replace
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from chamae.businesses.availability import Availability, AvailabilityStatus
 from chamae.businesses.models import Business
+from chamae.core.compiled_queries import compile_model_query, compile_row_query
 from chamae.queues.call_order import get_call_order_key
 from chamae.queues.models import Queue, Ticket, TicketState
 
@@ -29,13 +30,20 @@ def filter_active_queues(business: Business) -> QuerySet[Queue]:
     return Queue.objects.filter_active().filter(business=business)
 
 
-def filter_waiting_tickets(queue_id: UUID) -> QuerySet[Ticket]:
-    return Ticket.objects.filter(queue_id=queue_id, state=TicketState.WAITING)
+@compile_model_query(Queue)
+def list_active_queues(business: Business) -> QuerySet[Queue]:
+    return filter_active_queues(business)
+
+
+def get_queue_ticket(queue: Queue, ticket_id: UUID) -> Ticket:
+    """Return a ticket that is known to be in `queue`, with its queue and service point."""
+    [ticket] = _list_tickets(ticket_id)
+    ticket.queue = queue
+    return ticket
 
 
 def list_waiting_rows(queue_id: UUID) -> list[WaitingRow]:
-    rows = filter_waiting_tickets(queue_id).values_list(*WaitingRow._fields)
-    return [WaitingRow._make(row) for row in rows]
+    return [WaitingRow._make(row) for row in _list_waiting_columns(queue_id)]
 
 
 def count_rows_ahead(ticket: Ticket, waiting_rows: list[WaitingRow], now: datetime) -> int:
@@ -62,3 +70,14 @@ def get_queue_availability(
     if waiting_count >= MAX_WAITING_COUNT:
         return replace(business_availability, status=AvailabilityStatus.QUEUE_FULL)
     return business_availability
+
+
+@compile_model_query(Ticket, "service_point")
+def _list_tickets(ticket_id: UUID) -> QuerySet[Ticket]:
+    return Ticket.objects.filter(id=ticket_id)
+
+
+@compile_row_query()
+def _list_waiting_columns(queue_id: UUID) -> QuerySet[Ticket, Any]:
+    tickets = Ticket.objects.filter(queue_id=queue_id, state=TicketState.WAITING)
+    return tickets.values_list(*WaitingRow._fields)

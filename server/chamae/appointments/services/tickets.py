@@ -8,11 +8,12 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from chamae.appointments.models import Appointment
-from chamae.appointments.selectors import filter_appointments
+from chamae.appointments.selectors import filter_appointments_between, get_day_bounds
 from chamae.appointments.services.locks import lock_appointment
 from chamae.businesses.availability import is_day_blocked
 from chamae.businesses.models import Business
 from chamae.businesses.schedule import get_day_key
+from chamae.core.compiled_queries import compile_model_query
 from chamae.core.errors import ConflictError
 from chamae.queues.models import EventType, Queue, TicketSource, TicketState
 from chamae.queues.services.events import forbid_undo, save_ticket_change
@@ -27,10 +28,10 @@ def is_ticket_due(appointment: Appointment, now: datetime) -> bool:
 
 
 def filter_due_appointments(
-    appointments: QuerySet[Appointment], now: datetime
+    appointments: QuerySet[Appointment], latest_start: datetime
 ) -> QuerySet[Appointment]:
     return appointments.filter(
-        ticket__isnull=True, cancelled_at__isnull=True, start__lte=now + TICKET_LEAD_TIME
+        ticket__isnull=True, cancelled_at__isnull=True, start__lte=latest_start
     )
 
 
@@ -43,19 +44,19 @@ def issue_due_tickets(*, business: Business, queue_id: UUID | None = None) -> bo
         return False
     now = timezone.now()
     today = get_day_key(business, now)
-    due_appointments = filter_due_appointments(filter_appointments(business, today, today), now)
-    due_appointments = due_appointments.filter(queue__archived_at__isnull=True)
+    criteria = (business, *get_day_bounds(business, today), now + TICKET_LEAD_TIME)
+    due_queue_ids = {appointment.queue_id for appointment in _list_due_appointments(*criteria)}
     if queue_id:
-        due_appointments = due_appointments.filter(queue_id=queue_id)
-    due_queue_ids = set(due_appointments.values_list("queue_id", flat=True))
+        due_queue_ids &= {queue_id}
     if not due_queue_ids or is_day_blocked(business, today):
         return False
 
     for due_queue_id in due_queue_ids:
         with transaction.atomic():
             queue = lock_queue(business, due_queue_id)
-            for appointment in due_appointments.filter(queue=queue).order_by("start"):
-                _issue_booking_ticket(appointment, queue, checked_in_at=None)
+            for appointment in _list_due_appointments(*criteria):
+                if appointment.queue_id == queue.id:
+                    _issue_booking_ticket(appointment, queue, checked_in_at=None)
     return True
 
 
@@ -90,6 +91,15 @@ def cancel_waiting_ticket(appointment: Appointment) -> None:
         )
     elif ticket:
         forbid_undo(ticket)
+
+
+@compile_model_query(Appointment)
+def _list_due_appointments(
+    business: Business, day_start: datetime, day_end: datetime, latest_start: datetime
+) -> QuerySet[Appointment]:
+    appointments = filter_appointments_between(business, day_start, day_end)
+    appointments = appointments.filter(queue__archived_at__isnull=True).order_by("start")
+    return filter_due_appointments(appointments, latest_start)
 
 
 def _issue_booking_ticket(

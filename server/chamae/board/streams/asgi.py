@@ -1,41 +1,46 @@
-"""Serves event streams with no thread and no database connection held per stream."""
+"""Serves event streams with no thread, database connection or Django object held per stream."""
 
 import asyncio
 import signal
 from collections.abc import Callable
-from io import BytesIO
+from contextlib import aclosing
 from types import FrameType
 from typing import Any
 
-from asgiref.sync import sync_to_async
-from django.core.exceptions import RequestAborted
-from django.core.handlers.asgi import ASGIHandler
-from django.db import connections
-from django.http import HttpRequest, HttpResponseBase
-
+from chamae.board.streams.grants import GRANT_HEADER_NAME, StreamGrant, parse_grant
 from chamae.board.streams.hub import stream_hub
 
 
-class StreamHandler(ASGIHandler):
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        # The parent's __call__ gives each request a thread of its own until the response ends.
-        # Without it, the short synchronous part of all stream requests shares one thread.
-        await self.handle(scope, receive, send)
+async def relay_stream(application: Any, scope: Any, receive: Any, send: Any) -> None:
+    """Run `application`. If its response has a grant, send that grant's frames as the body."""
+    grant = None
 
-    async def read_body(self, receive: Any) -> BytesIO:
-        # The parent spools a body of any size to disk. The view refuses one by its headers.
-        return BytesIO()
+    async def send_until_grant(message: dict[str, Any]) -> None:
+        nonlocal grant
+        if grant:
+            return
+        for name, value in message.get("headers", ()):
+            if name.decode() == GRANT_HEADER_NAME:
+                grant = parse_grant(value.decode())
+                message["headers"].remove((name, value))
+                break
+        await send(message)
 
-    async def listen_for_disconnect(self, receive: Any) -> None:
-        while (await receive())["type"] != "http.disconnect":
-            pass
-        raise RequestAborted
+    await application(scope, receive, send_until_grant)
+    if grant:
+        async with asyncio.TaskGroup() as tasks:
+            sender = tasks.create_task(_send_frames(grant, send))
+            # The server also reports a disconnect once the response is complete.
+            while (await receive())["type"] != "http.disconnect":
+                pass
+            sender.cancel()
 
-    async def get_response_async(self, request: HttpRequest) -> HttpResponseBase:
-        try:
-            return await super().get_response_async(request)
-        finally:
-            await sync_to_async(connections.close_all)()
+
+async def _send_frames(grant: StreamGrant, send: Any) -> None:
+    async with aclosing(stream_hub.stream_frames(grant)) as frames:
+        async for frame in frames:
+            await send({"type": "http.response.body", "body": frame, "more_body": True})
+    await send({"type": "http.response.body"})
 
 
 async def handle_lifespan(receive: Any, send: Any) -> None:

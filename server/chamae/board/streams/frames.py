@@ -1,28 +1,22 @@
 """The blocking half of a stream: checks credentials and encodes snapshots in a worker thread."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.db import connection
+from django.db.models import QuerySet
 from django.http import Http404
 
 from chamae.accounts.models import DeviceToken
 from chamae.board.snapshots import Audience, encode_snapshot
 from chamae.board.state import get_board_state
+from chamae.board.streams.grants import StreamGrant
 from chamae.businesses.subscription import SubscriptionExpiredError
+from chamae.core.compiled_queries import compile_row_query
 from chamae.displays.models import Display
 
 HEARTBEAT_FRAME = b"event: heartbeat\ndata: {}\n\n"
-
-
-@dataclass(frozen=True)
-class StreamGrant:
-    """What a subscriber was authorized to receive. All customers of a queue share one grant."""
-
-    business_id: UUID
-    audience: Audience
-    token_digest: str | None = None
 
 
 def build_frames(business_id: UUID, grants: Collection[StreamGrant]) -> dict[StreamGrant, bytes]:
@@ -52,8 +46,13 @@ def _build_frame(business_id: UUID, audience: Audience) -> bytes | None:
 
 
 def _find_valid_token_digests(business_id: UUID, grants: Collection[StreamGrant]) -> set[str]:
-    digests = [grant.token_digest for grant in grants if grant.token_digest]
-    tokens = DeviceToken.objects.filter(key__in=digests, user__member__business_id=business_id)
-    displays = Display.objects.filter(token_digest__in=digests, business_id=business_id)
-    display_digests = displays.order_by().values_list("token_digest", flat=True)
-    return set(tokens.values_list("key", flat=True).union(display_digests))
+    if not any(grant.token_digest for grant in grants):
+        return set()
+    return {token_digest for (token_digest,) in _list_token_digests(business_id)}
+
+
+@compile_row_query()
+def _list_token_digests(business_id: UUID) -> QuerySet[DeviceToken, Any]:
+    tokens = DeviceToken.objects.filter(user__member__business_id=business_id)
+    displays = Display.objects.filter(business_id=business_id).order_by()
+    return tokens.values_list("key").union(displays.values_list("token_digest"), all=True)

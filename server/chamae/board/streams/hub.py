@@ -2,12 +2,13 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from uuid import UUID
 
-from chamae.board.streams.frames import HEARTBEAT_FRAME, StreamGrant, build_frames
+from chamae.board.streams.frames import HEARTBEAT_FRAME, build_frames
+from chamae.board.streams.grants import StreamGrant
 from chamae.core.changes import listen_for_changes
 
 logger = logging.getLogger(__name__)
@@ -97,7 +98,7 @@ class StreamHub:
         self._channels: dict[UUID, BusinessChannel] = {}
         self._is_closed = False
 
-    async def stream_frames(self, grant: StreamGrant) -> AsyncIterator[bytes]:
+    async def stream_frames(self, grant: StreamGrant) -> AsyncGenerator[bytes, None]:
         """Yield the current snapshot, then later ones and heartbeats, until the grant ends."""
         if self._is_closed:
             return

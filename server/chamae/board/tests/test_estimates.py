@@ -13,6 +13,7 @@ from chamae.board.snapshots import Audience, AudienceKind, encode_snapshot
 from chamae.board.state import get_board_state
 from chamae.businesses.models import Service, ServicePoint
 from chamae.businesses.services.membership import create_business
+from chamae.core.database import execute_statement
 from chamae.queues.models import Ticket, TicketSource, TicketState
 from chamae.queues.services.joining import join_queue
 from chamae.queues.services.queues import create_queue
@@ -183,8 +184,9 @@ def test_recent_calls_are_one_query_that_reads_200_rows_of_history(queue, queue_
         load_estimates(queue.business)
 
     [sql] = [query["sql"] for query in queries if "queues_ticket" in query["sql"]]
+    queue_ids = list(queue.business.queues.values_list("id", flat=True))
     with connection.cursor() as cursor:
         cursor.execute("ANALYZE queues_ticket")
-        cursor.execute(f"EXPLAIN (ANALYZE, COSTS OFF, TIMING OFF) {sql}")
-        plan = "\n".join(line for (line,) in cursor.fetchall())
+    plan_rows = execute_statement(f"EXPLAIN (ANALYZE, COSTS OFF, TIMING OFF) {sql}", queue_ids)
+    plan = "\n".join(line for (line,) in plan_rows)
     assert max(int(row_count) for row_count in re.findall(r"actual rows=(\d+)", plan)) == 200

@@ -7,6 +7,7 @@ import psutil
 from django.db import connection
 
 from chamae.board.streams import hub
+from chamae.board.streams.grants import GRANT_HEADER_NAME
 from chamae.businesses.services.membership import remove_member
 from chamae.businesses.services.settings import update_business
 from tests.support.factories import create_called_ticket, create_ticket
@@ -68,6 +69,22 @@ def test_200_streams_hold_no_thread_or_connection(uvicorn_server, queue, owner_c
         assert psutil.Process(uvicorn_server.process.pid).num_threads() <= 20
         # The pools of the server and of this test process, and the LISTEN connection.
         assert execute_sql(f"SELECT count(*) FROM {DATABASE_CONNECTIONS}") <= 10 + 10 + 1
+
+
+def test_stream_response_has_no_grant_header(uvicorn_server, owner_client):
+    headers = owner_client.headers
+
+    with uvicorn_server.client.stream("GET", "/business/events", headers=headers) as response:
+        assert (response.status_code, response.headers.get(GRANT_HEADER_NAME)) == (200, None)
+
+
+def test_refused_stream_gets_its_error_body(uvicorn_server):
+    response = uvicorn_server.client.get("/business/events")
+
+    assert (response.status_code, response.json()["errors"][0]["code"]) == (
+        401,
+        "not_authenticated",
+    )
 
 
 def test_removed_attendant_stream_ends(uvicorn_server, business, attendant, attendant_client):

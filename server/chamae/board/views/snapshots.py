@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.http import HttpResponse, StreamingHttpResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema, extend_schema_view
@@ -13,11 +14,11 @@ from chamae.board.serializers.displays import StationSnapshotSerializer, TvSnaps
 from chamae.board.serializers.snapshots import PublicSnapshotSerializer, StaffSnapshotSerializer
 from chamae.board.snapshots import Audience, AudienceKind, encode_snapshot
 from chamae.board.state import get_board_state
-from chamae.board.streams.frames import StreamGrant
-from chamae.board.streams.hub import stream_hub
+from chamae.board.streams.grants import GRANT_HEADER_NAME, StreamGrant, format_grant
 from chamae.businesses.access import ALL_STAFF, StaffView, require_member
 from chamae.businesses.models import Business
 from chamae.businesses.subscription import require_subscription
+from chamae.core.compiled_queries import compile_model_query, get_first_or_404
 from chamae.core.throttles import PublicReadThrottle
 from chamae.core.views import ApiView
 from chamae.displays.authentication import DisplayAuthentication
@@ -63,10 +64,11 @@ class EventStreamView(ApiView):
         The credential selects the snapshot. The stream ends when the credential is revoked, the
         queue is deleted or the subscription ends; the reconnect then gets 401, 404 or 402.
         """
+        # `relay_stream` removes the grant's header and sends the body.
+        grant = _authorize_stream(request, queue_id)
         return StreamingHttpResponse(
-            stream_hub.stream_frames(_authorize_stream(request, queue_id)),
             content_type="text/event-stream",
-            headers={"X-Accel-Buffering": "no"},
+            headers={GRANT_HEADER_NAME: format_grant(grant), "X-Accel-Buffering": "no"},
         )
 
 
@@ -81,9 +83,14 @@ def _authorize_stream(request: Request, queue_id: UUID | None) -> StreamGrant:
         return _create_grant(display.business, audience, display.token_digest)
     if queue_id is None:
         raise NotAuthenticated
-    queue = get_object_or_404(Queue.objects.filter_active().select_related("business"), id=queue_id)
+    queue = get_first_or_404(_list_queues(queue_id))
     require_subscription(queue.business)
     return StreamGrant(queue.business_id, Audience(AudienceKind.CUSTOMER, queue_id))
+
+
+@compile_model_query(Queue, "business")
+def _list_queues(queue_id: UUID) -> QuerySet[Queue]:
+    return Queue.objects.filter_active().filter(id=queue_id)
 
 
 def _create_grant(business: Business, audience: Audience, token_digest: str) -> StreamGrant:

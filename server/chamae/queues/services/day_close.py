@@ -1,6 +1,7 @@
 """Gives up the tickets left over from a closed day. Reads, writes and a periodic task apply it."""
 
 from datetime import date, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -10,6 +11,7 @@ from django.utils import timezone
 from chamae.businesses.models import Business
 from chamae.businesses.schedule import get_closing_time, get_last_closed_day_key, iterate_shifts
 from chamae.core.changes import publish_change
+from chamae.core.compiled_queries import compile_row_query
 from chamae.queues.models import OPEN_STATES, UNSERVED_STATES, Queue, Ticket, TicketState
 
 IDLE_TIMEOUT = timedelta(minutes=60)
@@ -18,10 +20,10 @@ IDLE_TIMEOUT = timedelta(minutes=60)
 def expire_queue_tickets(*, business: Business, locked_queue: Queue) -> bool:
     """Give up the queue's expired tickets and return whether there were any. Publishes nothing."""
     now = timezone.now()
-    tickets = Ticket.objects.filter(queue=locked_queue)
-    day_keys = [day_key for _, day_key in _find_expired_days(business, tickets, now)]
+    expired_days = _find_expired_days(business, now)
+    day_keys = [day_key for queue_id, day_key in expired_days if queue_id == locked_queue.id]
     if day_keys:
-        tickets.filter(day_key__in=day_keys, state__in=UNSERVED_STATES).update(
+        locked_queue.tickets.filter(day_key__in=day_keys, state__in=UNSERVED_STATES).update(
             state=TicketState.GAVE_UP,
             finished_at=now,
             priority_reason=None,
@@ -32,8 +34,7 @@ def expire_queue_tickets(*, business: Business, locked_queue: Queue) -> bool:
 
 def expire_business_tickets(*, business: Business) -> bool:
     """Give up the expired tickets of all queues, and return whether there were any."""
-    tickets = Ticket.objects.filter(queue__business=business)
-    queue_ids = {queue_id for queue_id, _ in _find_expired_days(business, tickets, timezone.now())}
+    queue_ids = {queue_id for queue_id, _ in _find_expired_days(business, timezone.now())}
     for queue_id in queue_ids:
         with transaction.atomic():
             queue = Queue.objects.select_for_update(no_key=True).get(id=queue_id)
@@ -50,15 +51,19 @@ def erase_priority_reasons(*, business: Business) -> None:
     ).exclude(state__in=OPEN_STATES).update(priority_reason=None)
 
 
-def _find_expired_days(
-    business: Business, tickets: QuerySet[Ticket], now: datetime
-) -> list[tuple[UUID, date]]:
-    leftover_tickets = tickets.filter(
-        state__in=UNSERVED_STATES, day_key__lte=get_last_closed_day_key(business, now)
+@compile_row_query()
+def _list_leftover_days(business: Business, last_closed_day_key: date) -> QuerySet[Ticket, Any]:
+    tickets = Ticket.objects.filter(
+        queue__business=business, state__in=UNSERVED_STATES, day_key__lte=last_closed_day_key
     )
+    return tickets.values_list("queue_id", "day_key").distinct()
+
+
+def _find_expired_days(business: Business, now: datetime) -> list[tuple[UUID, date]]:
+    leftover_days = _list_leftover_days(business, get_last_closed_day_key(business, now))
     return [
         (queue_id, day_key)
-        for queue_id, day_key in leftover_tickets.values_list("queue_id", "day_key").distinct()
+        for queue_id, day_key in leftover_days
         if _get_expiry_time(business, queue_id, day_key) <= now
     ]
 

@@ -13,7 +13,7 @@ from chamae.core.errors import ConflictError
 from chamae.queues import selectors
 from chamae.queues.models import PRIORITY_LETTER, EventType, Queue, Ticket, TicketSource
 from chamae.queues.services.events import record_ticket_event
-from chamae.queues.services.locks import lock_waiting_rows
+from chamae.queues.services.locks import lock_queue
 
 
 @transaction.atomic(savepoint=False)
@@ -30,7 +30,8 @@ def join_queue(
     joined_at: datetime | None = None,
 ) -> Ticket:
     """Add a walk-in. `ticket_id` and `joined_at` come from a device that may have been offline."""
-    queue, waiting_rows = lock_waiting_rows(business, queue_id)
+    queue = lock_queue(business, queue_id)
+    waiting_rows = selectors.list_waiting_rows(queue.id)
     now = timezone.now()
     _check_availability(queue, source, len(waiting_rows), now)
 

@@ -4,48 +4,31 @@ Locking also gives up the queue's expired tickets. The caller's write publishes 
 fails, the next read expires them again.
 """
 
-from typing import Any
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
-from django.utils import timezone
+from django.db.models import QuerySet
 
 from chamae.businesses.models import Business
-from chamae.businesses.schedule import get_last_closed_day_key
+from chamae.core.compiled_queries import compile_model_query, get_first_or_404
 from chamae.core.errors import ConflictError
-from chamae.queues.models import UNSERVED_STATES, Queue, Ticket, TicketState
-from chamae.queues.selectors import WaitingRow, filter_active_queues, list_waiting_rows
+from chamae.queues import selectors
+from chamae.queues.models import Queue, Ticket
 from chamae.queues.services.day_close import expire_queue_tickets
 
 
 def lock_queue(business: Business, queue_id: UUID) -> Queue:
-    queue = _lock_matching_queue(business, id=queue_id)
-    expire_queue_tickets(business=business, locked_queue=queue)
-    return queue
-
-
-def lock_waiting_rows(business: Business, queue_id: UUID) -> tuple[Queue, list[WaitingRow]]:
-    """Equal to `lock_queue` and then `list_waiting_rows`, in one query less on an ordinary day."""
-    queue = _lock_matching_queue(business, id=queue_id)
-    unserved_tickets = Ticket.objects.filter(queue_id=queue.id, state__in=UNSERVED_STATES)
-    rows = unserved_tickets.values_list("day_key", "state", *WaitingRow._fields)
-    last_closed_day_key = get_last_closed_day_key(business, timezone.now())
-    has_leftover_ticket = any(day_key <= last_closed_day_key for day_key, *_ in rows)
-    if has_leftover_ticket and expire_queue_tickets(business=business, locked_queue=queue):
-        return queue, list_waiting_rows(queue.id)
-    return queue, [WaitingRow(*row) for _, state, *row in rows if state == TicketState.WAITING]
+    return _prepare_queue(business, _lock_queues_by_id(business, queue_id))
 
 
 def lock_all_queues(business: Business) -> list[Queue]:
     """Lock the queues in id order, as every transaction that locks several of them does."""
-    return list(filter_active_queues(business).order_by("id").select_for_update(no_key=True))
+    return list(_filter_queues_for_update(business))
 
 
 def lock_ticket(business: Business, ticket_id: UUID, expected_version: int | None = None) -> Ticket:
     """Lock the ticket's queue, then load the ticket."""
-    queue = _lock_matching_queue(business, tickets__id=ticket_id)
-    expire_queue_tickets(business=business, locked_queue=queue)
-    ticket = queue.tickets.select_related("service_point").get(id=ticket_id)
+    queue = _prepare_queue(business, _lock_queues_by_ticket_id(business, ticket_id))
+    ticket = selectors.get_queue_ticket(queue, ticket_id)
     if expected_version is not None and ticket.version != expected_version:
         raise ConflictError(
             "version_conflict",
@@ -54,8 +37,23 @@ def lock_ticket(business: Business, ticket_id: UUID, expected_version: int | Non
     return ticket
 
 
-def _lock_matching_queue(business: Business, **lookup: Any) -> Queue:
-    queues = filter_active_queues(business).select_for_update(of=["self"], no_key=True)
-    queue = get_object_or_404(queues, **lookup)
+def _filter_queues_for_update(business: Business) -> QuerySet[Queue]:
+    return selectors.filter_active_queues(business).order_by("id").select_for_update(no_key=True)
+
+
+@compile_model_query(Queue)
+def _lock_queues_by_id(business: Business, queue_id: UUID) -> QuerySet[Queue]:
+    return _filter_queues_for_update(business).filter(id=queue_id)
+
+
+@compile_model_query(Queue)
+def _lock_queues_by_ticket_id(business: Business, ticket_id: UUID) -> QuerySet[Queue]:
+    queue_id = Ticket.objects.filter(id=ticket_id).values("queue_id")[:1]
+    return _filter_queues_for_update(business).filter(id=queue_id)
+
+
+def _prepare_queue(business: Business, locked_queues: list[Queue]) -> Queue:
+    queue = get_first_or_404(locked_queues)
     queue.business = business
+    expire_queue_tickets(business=business, locked_queue=queue)
     return queue

@@ -9,24 +9,25 @@ from django.db import transaction
 from django.utils import timezone
 
 from chamae.businesses.models import Business, Member, ServicePoint
-from chamae.businesses.services.catalog import get_active_item
+from chamae.businesses.selectors import get_service_point
 from chamae.core.errors import ConflictError
 from chamae.queues.call_order import select_next_entry
 from chamae.queues.models import OPEN_STATES, UNSERVED_STATES, EventType, Ticket, TicketState
+from chamae.queues.selectors import get_queue_ticket, list_waiting_rows
 from chamae.queues.services.events import STATE_AFTER_UNDOABLE_EVENT, save_ticket_change
-from chamae.queues.services.locks import lock_ticket, lock_waiting_rows
+from chamae.queues.services.locks import lock_queue, lock_ticket
 
 UNDO_TIMEOUT = timedelta(minutes=2)
 
 
 @transaction.atomic(savepoint=False)
 def call_next_ticket(*, member: Member, queue_id: UUID, service_point_id: UUID) -> Ticket:
-    service_point = get_active_item(ServicePoint, member.business, service_point_id)
-    queue, waiting_rows = lock_waiting_rows(member.business, queue_id)
-    next_row = select_next_entry(waiting_rows, timezone.now())
+    service_point = get_service_point(member.business, service_point_id)
+    queue = lock_queue(member.business, queue_id)
+    next_row = select_next_entry(list_waiting_rows(queue.id), timezone.now())
     if next_row is None:
         raise ConflictError("queue_empty", "No waiting ticket can be called.")
-    return _save_call(queue.tickets.get(id=next_row.id), member, service_point)
+    return _save_call(get_queue_ticket(queue, next_row.id), member, service_point)
 
 
 @transaction.atomic
@@ -35,9 +36,7 @@ def call_ticket(
 ) -> Ticket:
     ticket = lock_ticket(member.business, ticket_id, expected_version)
     _require_state(ticket, [TicketState.WAITING])
-    return _save_call(
-        ticket, member, get_active_item(ServicePoint, member.business, service_point_id)
-    )
+    return _save_call(ticket, member, get_service_point(member.business, service_point_id))
 
 
 @transaction.atomic

@@ -3,10 +3,10 @@
 from collections.abc import Hashable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import NamedTuple
 
 
-@dataclass(frozen=True, slots=True)
-class WaitingTicket:
+class WaitingTicket(NamedTuple):
     """A waiting ticket, or a booking that has no ticket yet. Satisfies `WaitingEntry`."""
 
     id: Hashable
@@ -20,8 +20,7 @@ class WaitingTicket:
     """The booked duration. None uses the queue's mean."""
 
 
-@dataclass(frozen=True, slots=True)
-class Call:
+class Call(NamedTuple):
     """A ticket that a service point called. `ended_at` is None while it occupies the point."""
 
     queue_id: Hashable
