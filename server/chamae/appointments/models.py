@@ -55,7 +55,9 @@ class AppointmentState(models.TextChoices):
 
 class Appointment(BookingDetails):
     # `appointment_start` starts with this column and serves as its index.
-    business = models.ForeignKey(Business, models.CASCADE, related_name="+", db_index=False)
+    business = models.ForeignKey(
+        Business, models.CASCADE, related_name="appointments", db_index=False
+    )
     start = models.DateTimeField()
     end = models.DateTimeField()
     source = models.CharField(max_length=16, choices=AppointmentSource)

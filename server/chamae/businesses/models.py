@@ -23,6 +23,8 @@ class Business(BaseModel):
     near_turn_threshold = models.PositiveSmallIntegerField(default=2)
     trial_ends_at = models.DateTimeField()
     subscription_expires_at = models.DateTimeField(null=True)
+    # Set from the deletion of the owner's account until `tasks.purge_business` removes the row.
+    deleted_at = models.DateTimeField(null=True)
 
     @property
     def zone(self) -> ZoneInfo:
