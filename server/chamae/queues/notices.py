@@ -54,6 +54,7 @@ def filter_unnotified_tickets() -> QuerySet[Ticket]:
         Q(state=TicketState.WAITING, near_notified=False)
         | Q(state=TicketState.CALLED, call_notice_pending=True),
         notify_token__in=PushSubscription.objects.values("notify_token"),
+        queue__archived_at__isnull=True,
     )
 
 

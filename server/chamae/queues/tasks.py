@@ -17,7 +17,8 @@ EVENT_RETENTION = timedelta(days=1)
 @shared_task
 def close_business_days() -> None:
     tickets = Ticket.objects.filter(Q(state__in=UNSERVED_STATES) | Q(priority_reason__isnull=False))
-    for business in Business.objects.filter(id__in=tickets.values("queue__business_id")):
+    businesses = Business.objects.filter(deleted_at__isnull=True)
+    for business in businesses.filter(id__in=tickets.values("queue__business_id")):
         expire_business_tickets(business=business)
         erase_priority_reasons(business=business)
 

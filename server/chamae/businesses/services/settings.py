@@ -15,8 +15,12 @@ from chamae.core.changes import publish_change
 
 
 def lock_business(business: Business) -> None:
-    """Serialize changes to the business's settings and lists. Take it before any queue lock."""
-    business.refresh_from_db(from_queryset=Business.objects.select_for_update(no_key=True))
+    """Serialize changes to the business's settings and lists. Take it before any queue lock.
+
+    Raises Business.DoesNotExist if the business was deleted after the caller loaded it.
+    """
+    businesses = Business.objects.filter(deleted_at__isnull=True)
+    business.refresh_from_db(from_queryset=businesses.select_for_update(no_key=True))
 
 
 @transaction.atomic

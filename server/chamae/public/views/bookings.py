@@ -51,8 +51,11 @@ class PublicAppointmentView(AgendaModuleView):
 
     @cached_property
     def appointment(self) -> Appointment:
-        appointments = Appointment.objects.select_related("queue__business", "service", "ticket")
-        appointment = get_object_or_404(appointments, booking_token=self.kwargs["booking_token"])
+        appointments = Appointment.objects.filter(queue__business__deleted_at__isnull=True)
+        appointment = get_object_or_404(
+            appointments.select_related("queue__business", "service", "ticket"),
+            booking_token=self.kwargs["booking_token"],
+        )
         appointment.business = appointment.queue.business
         return appointment
 
