@@ -144,6 +144,7 @@ CELERY_BEAT_SCHEDULE = {
         "chamae.appointments.tasks.erase_expired_booking_data": 3600,
         "chamae.appointments.tasks.extend_all_series": 3600,
         "chamae.appointments.tasks.issue_due_booking_tickets": 30,
+        "chamae.businesses.tasks.purge_deleted_businesses": 60,
         "chamae.core.tasks.delete_expired_idempotency_records": 3600,
         "chamae.displays.tasks.delete_expired_pairing_requests": 600,
         "chamae.notifications.tasks.delete_expired_subscriptions": 3600,

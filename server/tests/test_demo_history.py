@@ -1,13 +1,16 @@
 from datetime import date
 
 import pytest
+from django.db import connection
 from django.db.models import F
+from django.test.utils import CaptureQueriesContext
 
 from chamae.businesses.models import Business
 from chamae.businesses.services.membership import delete_account
 from chamae.queues.models import OPEN_STATES, Ticket
 from chamae.registers.models import ServiceRecord
 from dev.demo.history import add_history
+from tests.support.deletion import delete_owner_account, run_purge
 from tests.support.factories import PASSWORD
 
 pytestmark = pytest.mark.usefixtures("owner", "attendant", "queue", "service_point", "service")
@@ -45,6 +48,24 @@ def test_account_with_history_can_be_deleted(business, owner):
     add_history(business, day_count=7)
 
     delete_account(user=owner.user, password=PASSWORD)
+    run_purge()
 
     assert not Business.objects.exists()
     assert not ServiceRecord.objects.exists()
+
+
+def test_account_deletion_request_does_not_query_tickets(business, owner):
+    add_history(business, day_count=7)
+
+    with CaptureQueriesContext(connection) as queries:
+        delete_owner_account(owner)
+
+    assert [query["sql"] for query in queries if Ticket._meta.db_table in query["sql"]] == []
+
+
+def test_purge_makes_no_query_per_ticket(business, owner, django_assert_max_num_queries):
+    add_history(business, day_count=7, tickets_per_day=100)
+    delete_owner_account(owner)
+
+    with django_assert_max_num_queries(150):
+        run_purge()

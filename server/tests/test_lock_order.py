@@ -7,6 +7,7 @@ import pytest
 from chamae.businesses.models import Business
 from tests.support.bookings import create_booking, enable_agenda
 from tests.support.concurrency import run_in_parallel
+from tests.support.deletion import run_purge
 from tests.support.factories import PASSWORD, create_ticket, create_ticket_in_service
 from tests.support.registers import create_register
 
@@ -41,6 +42,7 @@ def test_account_deletion_succeeds_among_parallel_writes(writes, owner_client):
     delete_account = partial(owner_client.post, "/auth/delete-account", {"password": PASSWORD})
 
     deletion, *others = run_in_parallel([delete_account, *writes])
+    run_purge()
 
     assert (deletion.status_code, Business.objects.count()) == (204, 0)
     assert max(response.status_code for response in others) < 500

@@ -8,6 +8,7 @@ from chamae.queues.models import Ticket
 from tests.support.bookings import create_booking
 from tests.support.clients import get_error
 from tests.support.clock import sao_paulo_time
+from tests.support.deletion import run_purge
 from tests.support.factories import PASSWORD, create_ticket
 
 
@@ -187,6 +188,7 @@ def test_deleting_the_owner_account_deletes_bookings(owner_client, queue, servic
     create_booking(queue, service, "2027-01-09 16:00", recurrence=7)
 
     response = owner_client.post("/auth/delete-account", {"password": PASSWORD})
+    run_purge()
 
     assert (response.status_code, Appointment.objects.count()) == (204, 0)
 

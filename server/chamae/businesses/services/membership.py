@@ -13,12 +13,11 @@ from chamae.accounts.models import DeviceToken, User
 from chamae.accounts.services import create_token, create_user, verify_password
 from chamae.businesses.access import find_member
 from chamae.businesses.models import Business, Invite, Member, Role, ServicePoint
+from chamae.businesses.services.deletion import delete_business
 from chamae.businesses.services.notices import delete_member_subscriptions
-from chamae.businesses.services.settings import delete_logo_on_commit, lock_business
 from chamae.businesses.subscription import TRIAL_DURATION
 from chamae.core.changes import publish_change
 from chamae.core.errors import ConflictError, FieldError
-from chamae.notifications.services import delete_subscriptions
 
 FIRST_SERVICE_POINT_NAME = "Balcão"
 INVITE_LIFETIME = timedelta(days=7)
@@ -116,24 +115,10 @@ def delete_account(*, user: User, password: str) -> None:
     verify_password(user=user, password=password, field_name="password")
     member = find_member(user)
     if member and member.role == Role.OWNER:
-        # Before the locks, because a ticket's subscription is written before its queue is locked.
-        ticket_tokens = member.business.queues.values_list("tickets__notify_token", flat=True)
-        delete_subscriptions(notify_tokens=ticket_tokens)
-        _lock_business_records(member.business)
-        delete_logo_on_commit(member.business)
-        delete_member_subscriptions(members=member.business.members.all())
-        Business.objects.filter(id=member.business_id).delete()
-        publish_change(member.business_id)
+        delete_business(business=member.business)
     elif member:
         remove_member(business=member.business, member_id=member.id)
     user.delete()
-
-
-def _lock_business_records(business: Business) -> None:
-    """Wait for writes in progress, in their lock order, so that the cascade misses no new row."""
-    lock_business(business)
-    list(business.queues.order_by("id").select_for_update(no_key=True).values_list("id"))
-    list(business.registers.order_by("id").select_for_update(no_key=True).values_list("id"))
 
 
 def _normalize_invite_code(typed_code: str) -> str:

@@ -8,6 +8,7 @@ from chamae.notifications.models import Language, PendingNotice, PushSubscriptio
 from chamae.notifications.services import NoticeText
 from chamae.notifications.tasks import deliver_pending_notices
 from tests.support.clients import create_client
+from tests.support.deletion import run_purge
 from tests.support.factories import PASSWORD, MemberFactory, create_ticket
 from tests.support.push import Browser
 
@@ -118,6 +119,7 @@ def test_deleting_the_account_deletes_the_subscriptions_of_tickets(owner_client,
     Browser().subscribe(create_ticket(queue).notify_token)
 
     owner_client.post("/auth/delete-account", {"password": PASSWORD})
+    run_purge()
 
     assert not PushSubscription.objects.exists()
 

@@ -6,6 +6,7 @@ from chamae.businesses.services.membership import delete_account
 from chamae.expenses import services
 from chamae.expenses.models import Expense
 from tests.support.clients import get_error, get_field_errors
+from tests.support.deletion import run_purge
 from tests.support.expenses import EXPENSE_BODY, create_expense
 from tests.support.factories import PASSWORD, BusinessFactory
 
@@ -197,5 +198,6 @@ def test_deleting_the_purchase_deletes_every_instalment(owner_client, purchase):
 
 def test_deleting_the_owners_account_deletes_the_expenses(owner, purchase):
     delete_account(user=owner.user, password=PASSWORD)
+    run_purge()
 
     assert not Expense.objects.exists()
