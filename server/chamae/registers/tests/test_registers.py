@@ -10,6 +10,7 @@ from chamae.registers.models import CashMove, PixAccount, Register, RegisterEdit
 from tests.support.clients import get_error, get_field_errors
 from tests.support.clock import sao_paulo_time
 from tests.support.concurrency import run_in_parallel
+from tests.support.deletion import run_purge
 from tests.support.factories import PASSWORD, set_daily_hours
 from tests.support.registers import create_register
 
@@ -180,6 +181,7 @@ def test_owner_account_deletion_removes_all_register_data(
     PixAccount.objects.create(business=business, key_type="email", key="diego@example.com")
 
     response = owner_client.post("/auth/delete-account", {"password": PASSWORD})
+    run_purge()
 
     assert response.status_code == 204
     models = [Business, Register, ServiceRecord, CashMove, RegisterEdit, PixAccount]
