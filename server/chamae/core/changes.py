@@ -9,7 +9,7 @@ from uuid import UUID
 import psycopg
 from django.db import connection
 
-from chamae.core.database import database_outage, get_connection_parameters
+from chamae.core.database import database_outage, execute_statement, get_connection_parameters
 
 logger = logging.getLogger(__name__)
 
@@ -24,26 +24,21 @@ def publish_change(business_id: UUID) -> int:
     The counter row stays locked until commit, so versions commit in ascending order. To avoid
     deadlocks, take every other row lock of the transaction before this call.
     """
-    with connection.cursor() as cursor:
-        cursor.execute(
-            """
-            INSERT INTO core_changecounter AS counter (business_id, version) VALUES (%s, 1)
-            ON CONFLICT (business_id) DO UPDATE SET version = counter.version + 1
-            RETURNING version, pg_notify(%s, business_id::text)
-            """,
-            [business_id, CHANNEL_NAME],
-        )
-        version: int = cursor.fetchone()[0]
-    return version
+    [(version, _)] = execute_statement(
+        """
+        INSERT INTO core_changecounter AS counter (business_id, version) VALUES ($1, 1)
+        ON CONFLICT (business_id) DO UPDATE SET version = counter.version + 1
+        RETURNING version, pg_notify($2, business_id::text)
+        """,
+        [business_id, CHANNEL_NAME],
+    )
+    return int(version)
 
 
 def get_change_version(business_id: UUID) -> int:
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT version FROM core_changecounter WHERE business_id = %s", [business_id]
-        )
-        row = cursor.fetchone()
-    return row[0] if row else 0
+    sql = "SELECT version FROM core_changecounter WHERE business_id = $1"
+    rows = execute_statement(sql, [business_id])
+    return rows[0][0] if rows else 0
 
 
 async def listen_for_changes(

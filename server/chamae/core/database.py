@@ -24,7 +24,7 @@ def get_connection_parameters() -> dict[str, Any]:
 
 
 def execute_statement(sql: str, values: Sequence[Any], *, prepare: bool = True) -> list[Row]:
-    """Run SQL that has `$1` placeholders in the current transaction, and return its rows.
+    """Run SQL that has `$1` placeholders in the current transaction, and return any rows.
 
     Django's own cursor can neither prepare a statement nor read binary rows, which psycopg decodes
     in C. JSON columns arrive decoded, and no field's `from_db_value` is applied.
@@ -33,7 +33,8 @@ def execute_statement(sql: str, values: Sequence[Any], *, prepare: bool = True) 
     database.ensure_connection()
     start_time = perf_counter()
     with database.wrap_database_errors, RawCursor(database.connection) as cursor:
-        rows = cursor.execute(sql, values, prepare=prepare, binary=True).fetchall()
+        cursor.execute(sql, values, prepare=prepare, binary=True)
+        rows = [] if cursor.rownumber is None else cursor.fetchall()
     if database.queries_logged:
         database.queries_log.append({"sql": sql, "time": f"{perf_counter() - start_time:.3f}"})
     return rows

@@ -14,6 +14,7 @@ from rest_framework.exceptions import APIException
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from chamae.core.compiled_writes import insert_instance
 from chamae.core.errors import FieldError, IdempotencyKeyReusedError
 from chamae.core.models import IdempotencyRecord
 from chamae.core.views import ApiView
@@ -49,12 +50,13 @@ def idempotent(render_replay: ReplayRenderer | None = None) -> Callable[[Handler
             try:
                 with transaction.atomic():
                     response = handler(view, request, **path_parameters)
-                    IdempotencyRecord.objects.create(
+                    new_record = IdempotencyRecord(
                         **identity,
                         request_digest=request_digest,
                         status_code=response.status_code,
                         resource_id=_get_resource_id(response),
                     )
+                    insert_instance(new_record)
                 return response
             except (APIException, Http404, IntegrityError):
                 record = IdempotencyRecord.objects.filter(**identity).first()

@@ -42,6 +42,10 @@ def get_queue_ticket(queue: Queue, ticket_id: UUID) -> Ticket:
     return ticket
 
 
+def is_ticket_id_taken(ticket_id: UUID) -> bool:
+    return bool(_list_tickets(ticket_id))
+
+
 def list_waiting_rows(queue_id: UUID) -> list[WaitingRow]:
     return [WaitingRow._make(row) for row in _list_waiting_columns(queue_id)]
 

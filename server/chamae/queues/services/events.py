@@ -5,6 +5,7 @@ from typing import Any
 from django.utils import timezone
 
 from chamae.core.changes import publish_change
+from chamae.core.compiled_writes import insert_instance, update_instance
 from chamae.queues.models import EventType, Ticket, TicketEvent, TicketState
 from chamae.queues.notices import schedule_queue_notices
 
@@ -32,7 +33,10 @@ def save_ticket_change(ticket: Ticket, event_type: EventType, **changes: Any) ->
     previous_values = {}
     if event_type in STATE_AFTER_UNDOABLE_EVENT:
         previous_values = {name: ticket.serializable_value(name) for name in changes}
-    ticket.save_changes(**changes, version=ticket.version + 1, updated_at=timezone.now())
+    changes |= {"version": ticket.version + 1, "updated_at": timezone.now()}
+    for field_name, value in changes.items():
+        setattr(ticket, field_name, value)
+    update_instance(ticket, *changes)
     record_ticket_event(ticket, event_type, previous_values)
     if event_type in NOTICE_EVENT_TYPES:
         schedule_queue_notices(ticket.queue)
@@ -43,7 +47,7 @@ def record_ticket_event(
     ticket: Ticket, event_type: EventType, previous_values: dict[str, Any] | None = None
 ) -> None:
     business_id = ticket.queue.business_id
-    TicketEvent.objects.create(
+    event = TicketEvent(
         business_id=business_id,
         sequence=publish_change(business_id),
         type=event_type,
@@ -51,6 +55,7 @@ def record_ticket_event(
         ticket=ticket,
         previous_values=previous_values or {},
     )
+    insert_instance(event)
 
 
 def forbid_undo(ticket: Ticket) -> None:

@@ -9,11 +9,12 @@ from django.utils import timezone
 from chamae.businesses.availability import AvailabilityStatus, get_business_availability
 from chamae.businesses.models import Business
 from chamae.businesses.schedule import get_day_key
+from chamae.core.compiled_writes import insert_instance, update_instance
 from chamae.core.errors import ConflictError
 from chamae.queues import selectors
 from chamae.queues.models import PRIORITY_LETTER, EventType, Queue, Ticket, TicketSource
 from chamae.queues.services.events import record_ticket_event
-from chamae.queues.services.locks import lock_queue
+from chamae.queues.services.locks import lock_waiting_rows
 
 
 @transaction.atomic(savepoint=False)
@@ -30,15 +31,14 @@ def join_queue(
     joined_at: datetime | None = None,
 ) -> Ticket:
     """Add a walk-in. `ticket_id` and `joined_at` come from a device that may have been offline."""
-    queue = lock_queue(business, queue_id)
-    waiting_rows = selectors.list_waiting_rows(queue.id)
+    queue, waiting_rows = lock_waiting_rows(business, queue_id)
     now = timezone.now()
     _check_availability(queue, source, len(waiting_rows), now)
 
     joined_at = min(joined_at or now, now)
     if get_day_key(business, joined_at) < get_day_key(business, now):
         raise ConflictError("joined_on_earlier_day", "joinedAt is on an earlier business day.")
-    if ticket_id and Ticket.objects.filter(id=ticket_id).exists():
+    if ticket_id and selectors.is_ticket_id_taken(ticket_id):
         raise ConflictError("duplicate_id", f"A ticket with id {ticket_id} exists.")
 
     ticket = issue_ticket(
@@ -69,7 +69,7 @@ def issue_ticket(
     else:
         code = f"{queue.letter}{queue.next_number:03}"
         queue.next_number += 1
-    ticket = Ticket.objects.create(
+    ticket = Ticket(
         queue=queue,
         day_key=day_key,
         code=code,
@@ -79,9 +79,10 @@ def issue_ticket(
         enqueue_sequence=queue.next_enqueue_sequence,
         **fields,
     )
+    insert_instance(ticket)
     queue.next_enqueue_sequence += 1
-    queue.save(
-        update_fields=["day_key", "next_number", "next_priority_number", "next_enqueue_sequence"]
+    update_instance(
+        queue, "day_key", "next_number", "next_priority_number", "next_enqueue_sequence"
     )
     record_ticket_event(ticket, EventType.JOIN)
     return ticket

@@ -13,9 +13,9 @@ from chamae.businesses.selectors import get_service_point
 from chamae.core.errors import ConflictError
 from chamae.queues.call_order import select_next_entry
 from chamae.queues.models import OPEN_STATES, UNSERVED_STATES, EventType, Ticket, TicketState
-from chamae.queues.selectors import get_queue_ticket, list_waiting_rows
+from chamae.queues.selectors import get_queue_ticket
 from chamae.queues.services.events import STATE_AFTER_UNDOABLE_EVENT, save_ticket_change
-from chamae.queues.services.locks import lock_queue, lock_ticket
+from chamae.queues.services.locks import lock_ticket, lock_waiting_rows
 
 UNDO_TIMEOUT = timedelta(minutes=2)
 
@@ -23,8 +23,8 @@ UNDO_TIMEOUT = timedelta(minutes=2)
 @transaction.atomic(savepoint=False)
 def call_next_ticket(*, member: Member, queue_id: UUID, service_point_id: UUID) -> Ticket:
     service_point = get_service_point(member.business, service_point_id)
-    queue = lock_queue(member.business, queue_id)
-    next_row = select_next_entry(list_waiting_rows(queue.id), timezone.now())
+    queue, waiting_rows = lock_waiting_rows(member.business, queue_id)
+    next_row = select_next_entry(waiting_rows, timezone.now())
     if next_row is None:
         raise ConflictError("queue_empty", "No waiting ticket can be called.")
     return _save_call(get_queue_ticket(queue, next_row.id), member, service_point)
