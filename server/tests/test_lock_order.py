@@ -1,8 +1,10 @@
 """Runs writes that take different locks against each other. A deadlock would answer 503."""
 
 from functools import partial
+from threading import Event
 
 import pytest
+from django.db import connection, transaction
 
 from chamae.businesses.models import Business
 from tests.support.bookings import create_booking, enable_agenda
@@ -46,3 +48,44 @@ def test_account_deletion_succeeds_among_parallel_writes(writes, owner_client):
 
     assert (deletion.status_code, Business.objects.count()) == (204, 0)
     assert max(response.status_code for response in others) < 500
+
+
+def wait_until_blocking_another_transaction():
+    with connection.cursor() as cursor:
+        cursor.execute("SET LOCAL statement_timeout = '30s'")
+        cursor.execute(
+            """DO $$ BEGIN
+            WHILE NOT EXISTS (
+                SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))
+            ) LOOP PERFORM pg_sleep(0.01); END LOOP;
+            END $$"""
+        )
+
+
+def send_during_register_opening(member, send_request):
+    """Return the status of a request that starts between the opening's last write and commit."""
+    is_written = Event()
+
+    @transaction.atomic
+    def open_register():
+        create_register(member)
+        is_written.set()
+        wait_until_blocking_another_transaction()
+
+    def get_status():
+        is_written.wait()
+        return send_request().status_code
+
+    return run_in_parallel([open_register, get_status])[1]
+
+
+def test_account_deletion_waits_for_a_write_by_a_member(attendant, owner_client):
+    delete_account = partial(owner_client.post, "/auth/delete-account", {"password": PASSWORD})
+
+    assert send_during_register_opening(attendant, delete_account) == 204
+
+
+def test_member_removal_waits_for_a_write_by_that_member(attendant, owner_client):
+    remove_member = partial(owner_client.delete, f"/members/{attendant.id}")
+
+    assert send_during_register_opening(attendant, remove_member) == 204

@@ -105,8 +105,10 @@ def remove_member(*, business: Business, member_id: UUID) -> None:
     if member.user:
         member.user.tokens.all().delete()
     delete_member_subscriptions(members=[member])
-    member.save_changes(user=None, archived_at=timezone.now())
+    # Clearing the unique `user` blocks the commit of any write that refers to the member. Such a
+    # write holds the change counter, so taking the counter second would deadlock.
     publish_change(business.id)
+    member.save_changes(user=None, archived_at=timezone.now())
 
 
 @transaction.atomic
