@@ -56,8 +56,7 @@ def _list_recent_calls(queue_ids: Sequence[UUID]) -> list[Call]:
     return sorted(calls, key=lambda call: call.called_at)[-RECENT_CALL_LIMIT:]
 
 
-# Not prepared: a plan for a queue with few calls may sort them all.
-@compile_row_query(prepare=False)
+@compile_row_query
 def _list_call_rows(*queue_ids: UUID) -> QuerySet[Ticket, Any]:
     # A union of one limited scan of `ticket_recent_call` per queue. With `queue_id IN (...)`,
     # PostgreSQL would sort every call that the business ever made.

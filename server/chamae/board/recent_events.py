@@ -47,7 +47,7 @@ def list_recent_events(business: Business, *, max_sequence: int) -> list[RecentE
     return recent_events
 
 
-@compile_row_query()
+@compile_row_query
 def _list_event_rows(business: Business, max_sequence: int) -> QuerySet[TicketEvent, Any]:
     events = TicketEvent.objects.filter(
         business=business, sequence__lte=max_sequence, type__in=ANNOUNCED_EVENT_TYPES

@@ -55,10 +55,9 @@ def get_business_availability(business: Business, now: datetime) -> Availability
     return Availability(status, next_opening_at=_find_next_opening(business, now, blocked_dates))
 
 
-@compile_row_query()
+@compile_row_query
 def _list_blocked_dates(business: Business, first_date: date) -> QuerySet[BlockedDay, Any]:
-    blocked_days = BlockedDay.objects.filter(business=business, date__gte=first_date)
-    return blocked_days.values_list("date")[:NEXT_OPENING_HORIZON_DAYS]
+    return BlockedDay.objects.filter(business=business, date__gte=first_date).values_list("date")
 
 
 def _find_next_opening(

@@ -39,6 +39,6 @@ def _list_matching_service_points(
     return filter_active_items(ServicePoint, business).filter(id=service_point_id)
 
 
-@compile_row_query()
+@compile_row_query
 def _list_duration_rows(business: Business) -> QuerySet[Service, Any]:
     return filter_active_items(Service, business).values_list("duration_min")

@@ -21,33 +21,27 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 
 def compile_row_query(
-    *, prepare: bool = True
-) -> Callable[[Callable[[*ArgumentTs], QuerySet[Any, Any]]], Callable[[*ArgumentTs], list[Row]]]:
-    """Turn a function that returns a `values_list` queryset into one that returns its rows.
+    build_queryset: Callable[[*ArgumentTs], QuerySet[Any, Any]],
+) -> Callable[[*ArgumentTs], list[Row]]:
+    """Turn a function that returns a `values_list` queryset into one that returns its rows."""
 
-    PostgreSQL may plan a prepared statement once, for average arguments. Pass `prepare=False` if
-    that plan could be slow for a business with a long history.
-    """
+    @cache
+    def compile_sql(argument_count: int) -> str:
+        placeholders: Any = [_Placeholder(index) for index in range(argument_count)]
+        sql, constants = build_queryset(*placeholders).query.sql_with_params()
+        # Only with the constants in the text can a prepared statement use a partial index.
+        with connection.cursor() as cursor:
+            return cast(str, cursor.mogrify(sql, constants))
 
-    def decorate(
-        build_queryset: Callable[[*ArgumentTs], QuerySet[Any, Any]],
-    ) -> Callable[[*ArgumentTs], list[Row]]:
-        @cache
-        def compile_sql(argument_count: int) -> str:
-            placeholders: Any = [_Placeholder(index) for index in range(argument_count)]
-            sql, constants = build_queryset(*placeholders).query.sql_with_params()
-            # Only with the constants in the text can a prepared statement use a partial index.
-            with connection.cursor() as cursor:
-                return cast(str, cursor.mogrify(sql, constants))
+    @wraps(build_queryset)
+    def list_rows(*arguments: *ArgumentTs) -> list[Row]:
+        values: list[Any] = [item.pk if isinstance(item, Model) else item for item in arguments]
+        sql = compile_sql(len(values))
+        # PostgreSQL may plan a prepared statement once, for an average business. For a LIMIT, that
+        # plan can sort a large business's whole history.
+        return execute_statement(sql, values, prepare=" LIMIT " not in sql)
 
-        @wraps(build_queryset)
-        def list_rows(*arguments: *ArgumentTs) -> list[Row]:
-            values: list[Any] = [item.pk if isinstance(item, Model) else item for item in arguments]
-            return execute_statement(compile_sql(len(values)), values, prepare=prepare)
-
-        return list_rows
-
-    return decorate
+    return list_rows
 
 
 def compile_model_query(
@@ -60,7 +54,7 @@ def compile_model_query(
     ) -> Callable[[*ArgumentTs], list[ModelT]]:
         loader = InstanceLoader(model, related_paths)
 
-        @compile_row_query()
+        @compile_row_query
         def list_rows(*arguments: *ArgumentTs) -> QuerySet[Any, Any]:
             return build_queryset(*arguments).values_list(*loader.column_names)
 

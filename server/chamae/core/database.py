@@ -5,9 +5,10 @@ from time import perf_counter
 from typing import Any
 
 from django.db import DEFAULT_DB_ALIAS, connection, connections
-from psycopg import RawCursor
+from psycopg import OperationalError, RawCursor
 from psycopg.abc import Buffer
 from psycopg.adapt import Loader
+from psycopg.errors import FeatureNotSupported
 
 Row = tuple[Any, ...]
 
@@ -31,9 +32,15 @@ def execute_statement(sql: str, values: Sequence[Any], *, prepare: bool = True) 
     """
     database = connections[DEFAULT_DB_ALIAS]
     database.ensure_connection()
+    database.validate_no_broken_transaction()
     start_time = perf_counter()
     with database.wrap_database_errors, RawCursor(database.connection) as cursor:
-        cursor.execute(sql, values, prepare=prepare, binary=True)
+        try:
+            cursor.execute(sql, values, prepare=prepare, binary=True)
+        except FeatureNotSupported as error:
+            # A migration changed a column's type, so this connection's statements can't run again.
+            cursor.connection.close()
+            raise OperationalError("A prepared statement is outdated.") from error
         rows = [] if cursor.rownumber is None else cursor.fetchall()
     if database.queries_logged:
         database.queries_log.append({"sql": sql, "time": f"{perf_counter() - start_time:.3f}"})

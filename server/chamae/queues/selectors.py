@@ -47,7 +47,7 @@ def is_ticket_id_taken(ticket_id: UUID) -> bool:
 
 
 def list_waiting_rows(queue_id: UUID) -> list[WaitingRow]:
-    return [WaitingRow._make(row) for row in _list_waiting_columns(queue_id)]
+    return [WaitingRow._make(row) for row in _list_waiting_tuples(queue_id)]
 
 
 def count_rows_ahead(ticket: Ticket, waiting_rows: list[WaitingRow], now: datetime) -> int:
@@ -81,7 +81,7 @@ def _list_tickets(ticket_id: UUID) -> QuerySet[Ticket]:
     return Ticket.objects.filter(id=ticket_id)
 
 
-@compile_row_query()
-def _list_waiting_columns(queue_id: UUID) -> QuerySet[Ticket, Any]:
+@compile_row_query
+def _list_waiting_tuples(queue_id: UUID) -> QuerySet[Ticket, Any]:
     tickets = Ticket.objects.filter(queue_id=queue_id, state=TicketState.WAITING)
     return tickets.values_list(*WaitingRow._fields)

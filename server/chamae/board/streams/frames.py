@@ -51,7 +51,7 @@ def _find_valid_token_digests(business_id: UUID, grants: Collection[StreamGrant]
     return {token_digest for (token_digest,) in _list_token_digests(business_id)}
 
 
-@compile_row_query()
+@compile_row_query
 def _list_token_digests(business_id: UUID) -> QuerySet[DeviceToken, Any]:
     tokens = DeviceToken.objects.filter(user__member__business_id=business_id)
     displays = Display.objects.filter(business_id=business_id).order_by()

@@ -20,8 +20,7 @@ IDLE_TIMEOUT = timedelta(minutes=60)
 def expire_queue_tickets(*, business: Business, locked_queue: Queue) -> bool:
     """Give up the queue's expired tickets and return whether there were any. Publishes nothing."""
     now = timezone.now()
-    expired_days = _find_expired_days(business, now)
-    day_keys = [day_key for queue_id, day_key in expired_days if queue_id == locked_queue.id]
+    day_keys = [day_key for _, day_key in _find_expired_days(business, now, locked_queue.id)]
     if day_keys:
         locked_queue.tickets.filter(day_key__in=day_keys, state__in=UNSERVED_STATES).update(
             state=TicketState.GAVE_UP,
@@ -51,7 +50,7 @@ def erase_priority_reasons(*, business: Business) -> None:
     ).exclude(state__in=OPEN_STATES).update(priority_reason=None)
 
 
-@compile_row_query()
+@compile_row_query
 def _list_leftover_days(business: Business, last_closed_day_key: date) -> QuerySet[Ticket, Any]:
     tickets = Ticket.objects.filter(
         queue__business=business, state__in=UNSERVED_STATES, day_key__lte=last_closed_day_key
@@ -59,12 +58,15 @@ def _list_leftover_days(business: Business, last_closed_day_key: date) -> QueryS
     return tickets.values_list("queue_id", "day_key").distinct()
 
 
-def _find_expired_days(business: Business, now: datetime) -> list[tuple[UUID, date]]:
+def _find_expired_days(
+    business: Business, now: datetime, only_queue_id: UUID | None = None
+) -> list[tuple[UUID, date]]:
     leftover_days = _list_leftover_days(business, get_last_closed_day_key(business, now))
     return [
         (queue_id, day_key)
         for queue_id, day_key in leftover_days
-        if _get_expiry_time(business, queue_id, day_key) <= now
+        if only_queue_id in (None, queue_id)
+        and _get_expiry_time(business, queue_id, day_key) <= now
     ]
 
 

@@ -67,11 +67,11 @@ def _lock_queues_by_id(business: Business, queue_id: UUID) -> QuerySet[Queue]:
 
 @compile_model_query(Queue)
 def _lock_queues_by_ticket_id(business: Business, ticket_id: UUID) -> QuerySet[Queue]:
-    queue_id = Ticket.objects.filter(id=ticket_id).values("queue_id")[:1]
-    return _filter_queues_for_update(business).filter(id=queue_id)
+    queue_ids = Ticket.objects.filter(id=ticket_id).values("queue_id")
+    return _filter_queues_for_update(business).filter(id__in=queue_ids)
 
 
-@compile_row_query()
+@compile_row_query
 def _list_waiting_or_leftover_rows(
     queue: Queue, last_closed_day_key: date
 ) -> QuerySet[Ticket, Any]:
