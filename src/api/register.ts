@@ -80,36 +80,38 @@ export const {
   useDeletePixAccountMutation,
 } = registerApi;
 
-/** `entry` is the whole entry after the change, so that a list can show it while it waits. */
+/**
+ * `entry` is the whole entry after the change, so that a list can show it while it waits. An edit
+ * sends only `changes`.
+ */
 export type RegisterChange = { registerId: string } & (
-  | { action: 'addCashMove' | 'editCashMove' | 'deleteCashMove'; entry: CashMove }
-  | { action: 'editServiceRecord' | 'deleteServiceRecord'; entry: ServiceRecord }
+  | { action: 'addCashMove' | 'deleteCashMove'; entry: CashMove }
+  | { action: 'editCashMove'; entry: CashMove; changes: Schemas['PatchedCashMoveFieldsRequest'] }
+  | { action: 'editServiceRecord'; entry: ServiceRecord; changes: Partial<ServiceRecordFields> }
+  | { action: 'deleteServiceRecord'; entry: ServiceRecord }
   | { action: 'correctAmounts'; amounts: Schemas['PatchedRegisterCorrectionRequest'] }
 );
-
-function pickCashMoveFields(move: CashMove): Schemas['CashMoveCreateRequest'] {
-  const { type, amountCents, note, memberId } = move;
-  return { type, amountCents, note, memberId };
-}
 
 function buildChangeRequest(change: RegisterChange): ApiRequest {
   switch (change.action) {
     case 'addCashMove': {
-      const { id, createdAt } = change.entry;
-      const body = { ...pickCashMoveFields(change.entry), id, createdAt };
+      const { id, createdAt, type, amountCents, note, memberId } = change.entry;
+      const body: Schemas['CashMoveCreateRequest'] = {
+        type,
+        amountCents,
+        note,
+        memberId,
+        id,
+        createdAt,
+      };
       return { method: 'POST', url: `/register/${change.registerId}/cash-moves`, body };
     }
-    case 'editCashMove': {
-      const body = pickCashMoveFields(change.entry);
-      return { method: 'PATCH', url: `/cash-moves/${change.entry.id}`, body };
-    }
+    case 'editCashMove':
+      return { method: 'PATCH', url: `/cash-moves/${change.entry.id}`, body: change.changes };
     case 'deleteCashMove':
       return { method: 'DELETE', url: `/cash-moves/${change.entry.id}` };
-    case 'editServiceRecord': {
-      const { id, serviceId, priceCents, method } = change.entry;
-      const body: ServiceRecordFields = { serviceId, priceCents, method };
-      return { method: 'PATCH', url: `/service-records/${id}`, body };
-    }
+    case 'editServiceRecord':
+      return { method: 'PATCH', url: `/service-records/${change.entry.id}`, body: change.changes };
     case 'deleteServiceRecord':
       return { method: 'DELETE', url: `/service-records/${change.entry.id}` };
     case 'correctAmounts':

@@ -1,3 +1,4 @@
 export * from './nextField';
 export * from './schemas';
+export * from './useChangedValues';
 export * from './useSubmit';

@@ -19,6 +19,7 @@ import { displayModeSlice } from '../features/displayMode/displayModeSlice';
 import { outboxSlice } from '../features/outbox/outboxSlice';
 import { listenForReplay } from '../features/outbox/replay';
 import { preferencesSlice } from '../features/preferences';
+import { outboxMigrations } from './outboxMigrations';
 import {
   buildPersistOptions,
   CACHE_STORAGE_KEY,
@@ -47,7 +48,7 @@ function createRootReducer(secureStorage: SecureStorage, onOutboxWriteFailure: (
     ),
     outbox: persistReducer(
       {
-        ...buildPersistOptions('outbox'),
+        ...buildPersistOptions('outbox', outboxMigrations),
         storage: protectUnreadData(AsyncStorage),
         blacklist: ['submittingIds'],
         writeFailHandler: onOutboxWriteFailure,

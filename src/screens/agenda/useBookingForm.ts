@@ -14,7 +14,7 @@ import type { BoardSnapshot } from '../../api/board';
 import { isOutcomeUnknown, toApiError } from '../../api/errors';
 import type { Service } from '../../api/services';
 import { selectPreferences } from '../../features/preferences';
-import { useSubmit } from '../../forms';
+import { useChangedValues, useSubmit } from '../../forms';
 import { useRefetchOnBusinessChange } from '../../hooks/useRefetchOnBusinessChange';
 import type { MemberStackParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store';
@@ -45,6 +45,7 @@ export function useBookingForm(options: BookingFormOptions) {
   const { appointment, board, onSaved } = options;
   const [createAppointment] = useCreateAppointmentMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
+  const pickChangedValues = useChangedValues(appointment);
   const boardQueue = findChosenItem(board.queues, useAppSelector(selectPreferences).queueId);
   const form = useForm({
     resolver: zodResolver(bookingFormSchema),
@@ -81,7 +82,7 @@ export function useBookingForm(options: BookingFormOptions) {
     const recurrence = scope === 'following' ? values.recurrence : undefined;
     const body = { queueId, serviceId, customerName, phone, start, recurrence };
     const request = appointment
-      ? updateAppointment({ id: appointment.id, scope, ...body })
+      ? updateAppointment({ id: appointment.id, scope, ...pickChangedValues(body) })
       : createAppointment(body);
     const { data, error } = await request;
     if (!data) {

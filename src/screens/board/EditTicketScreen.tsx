@@ -4,6 +4,7 @@ import { formatPhone } from '../../../common/format';
 import { editTicketWrite } from '../../api/tickets';
 import { useOutboxWrite } from '../../features/outbox';
 import { showSavedToast } from '../../features/outbox/showSavedToast';
+import { hasChanges, useChangedValues } from '../../forms';
 import type { StackScreenProps } from '../../navigation/routes';
 import { TicketForm } from './TicketForm';
 import type { TicketFormValues } from './ticketFormSchema';
@@ -12,10 +13,15 @@ export function EditTicketScreen({ route }: StackScreenProps<'EditTicket'>) {
   const { t } = useTranslation();
   const { ticket } = route.params;
   const editTicket = useOutboxWrite(editTicketWrite);
+  const pickChangedValues = useChangedValues(ticket);
 
   async function submitCorrection(values: TicketFormValues) {
+    const changes = pickChangedValues(values);
+    if (!hasChanges(changes)) {
+      return;
+    }
     const outcome = await editTicket(
-      { ticketId: ticket.id, ...values },
+      { ticketId: ticket.id, ...changes },
       t('board.form.editEntryTitle', { code: ticket.code, name: values.name }),
     );
     showSavedToast(outcome);

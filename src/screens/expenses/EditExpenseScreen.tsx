@@ -4,6 +4,7 @@ import { formatMoney } from '../../../common/money';
 import { changeExpenseWrite, type Expense, type ExpenseChange } from '../../api/expenses';
 import { useOutboxWrite } from '../../features/outbox';
 import { showSavedToast } from '../../features/outbox/showSavedToast';
+import { hasChanges, useChangedValues } from '../../forms';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ExpenseForm } from './ExpenseForm';
 import type { ExpenseFormValues } from './expenseFormSchema';
@@ -23,26 +24,19 @@ function getInitialValues(expense: Expense, isWholeGroup: boolean): ExpenseFormV
   };
 }
 
-/** Sending only these keeps a late replay from undoing what another device changed meanwhile. */
-function pickChangedValues(values: ExpenseFormValues, initialValues: ExpenseFormValues) {
-  const changedEntries = Object.entries(values).filter(
-    ([name, value]) => value !== initialValues[name as keyof ExpenseFormValues],
-  );
-  return Object.fromEntries(changedEntries) as Partial<ExpenseFormValues>;
-}
-
 export function EditExpenseScreen({ route }: StackScreenProps<'EditExpense'>) {
   const { t } = useTranslation();
   const changeExpense = useOutboxWrite(changeExpenseWrite);
   const { expense, isWholeGroup } = route.params;
   const { id, groupId, description, instalmentNo, instalments } = expense;
   const initialValues = getInitialValues(expense, isWholeGroup);
+  const pickChangedValues = useChangedValues(initialValues);
   const groupSubject = instalments > 1 ? 'purchase' : 'expense';
   const subject = isWholeGroup ? groupSubject : 'instalment';
 
   async function submitChanges(values: ExpenseFormValues): Promise<void> {
-    const body = pickChangedValues(values, initialValues);
-    if (Object.keys(body).length === 0) {
+    const body = pickChangedValues(values);
+    if (!hasChanges(body)) {
       return;
     }
     const { firstDue: dueDate, ...details } = body;

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/formErrors';
 import { Button, Sheet, SubmitButton, Text } from '../../components';
-import { useSubmit } from '../../forms';
+import { useChangedValues, useSubmit } from '../../forms';
 import type { CatalogItem, EditorProps, ListName, MutationCall } from './types';
 
-interface EditorSheetProps<Values extends FieldValues, Output>
+interface EditorSheetProps<Values extends FieldValues, Output extends object>
   extends PropsWithChildren, EditorProps<CatalogItem> {
   listName: ListName;
   form: UseFormReturn<Values, unknown, Output>;
   createItem(values: Output): MutationCall;
-  updateItem(values: Output & { id: string }): MutationCall;
+  updateItem(changes: Partial<Output> & { id: string }): MutationCall;
   deleteItem(id: string): MutationCall;
 }
 
 /** Saves the fields in `children`, or deletes the item after a confirmation in the same sheet. */
-export function EditorSheet<Values extends FieldValues, Output>({
+export function EditorSheet<Values extends FieldValues, Output extends object>({
   listName,
   item,
   form,
@@ -30,9 +30,13 @@ export function EditorSheet<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const [deletion, setDeletion] = useState<{ isLoading?: boolean; error?: string } | null>(null);
+  const pickChangedValues = useChangedValues(item);
 
   const submitForm = useSubmit(form, async (values) => {
-    await (item ? updateItem({ ...values, id: item.id }) : createItem(values)).unwrap();
+    const request = item
+      ? updateItem({ ...pickChangedValues(values), id: item.id })
+      : createItem(values);
+    await request.unwrap();
     onClose();
   });
 

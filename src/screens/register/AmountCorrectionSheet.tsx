@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../../common/money';
 import { IconTile } from '../../components';
 import { MoneyField } from '../../components/money';
+import { hasChanges, useChangedValues } from '../../forms';
 import { MOVEMENT_TILES } from './describeRegister';
 import { FormSheet } from './FormSheet';
 import { useAmountForm } from './useAmountForm';
@@ -24,9 +25,14 @@ export function AmountCorrectionSheet({
   const { t } = useTranslation();
   const submitChange = useRegisterChange(onClose);
   const name = t(`register.subjects.${subject}`);
-  const { form, submit } = useAmountForm((cents) => {
-    const amounts =
-      subject === 'openingFloat' ? { openingFloatCents: cents } : { countedCents: cents };
+  const buildAmounts = (cents: number) =>
+    subject === 'openingFloat' ? { openingFloatCents: cents } : { countedCents: cents };
+  const pickChangedValues = useChangedValues(buildAmounts(amountCents));
+  const { form, submit } = useAmountForm(async (cents) => {
+    const amounts = pickChangedValues(buildAmounts(cents));
+    if (!hasChanges(amounts)) {
+      return onClose();
+    }
     return submitChange(
       { action: 'correctAmounts', registerId, amounts },
       t('register.changes.edited', { name, amount: formatMoney(cents) }),

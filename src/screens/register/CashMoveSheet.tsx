@@ -8,7 +8,7 @@ import type { TeamMember } from '../../api/members';
 import type { CashMove } from '../../api/register';
 import { ChoiceChips, FormTextField, IconTile, SegmentedControl } from '../../components';
 import { MoneyField, positiveAmountSchema } from '../../components/money';
-import { createOptionalTextSchema, useSubmit } from '../../forms';
+import { createOptionalTextSchema, hasChanges, useChangedValues, useSubmit } from '../../forms';
 import { MOVEMENT_TILES } from './describeRegister';
 import { FormSheet } from './FormSheet';
 import { useRegisterChange } from './useRegisterChange';
@@ -33,6 +33,7 @@ interface CashMoveSheetProps {
 export function CashMoveSheet({ move, isNew, members, onClose }: CashMoveSheetProps) {
   const { t } = useTranslation();
   const submitChange = useRegisterChange(onClose);
+  const pickChangedValues = useChangedValues(move);
   const form = useForm({
     resolver: zodResolver(cashMoveSchema),
     defaultValues: {
@@ -56,14 +57,24 @@ export function CashMoveSheet({ move, isNew, members, onClose }: CashMoveSheetPr
     amount: formatMoney(entry.amountCents),
   });
 
-  const submitForm = useSubmit(form, (values) => {
+  const submitForm = useSubmit(form, async (values) => {
     const memberId = values.type === 'advance' ? values.memberId : null;
     const memberName = memberOptions.find(({ value }) => value === memberId)?.label ?? null;
     const entry = { ...move, ...values, memberId, memberName };
-    return submitChange(
-      { action: isNew ? 'addCashMove' : 'editCashMove', registerId, entry },
-      t(isNew ? 'register.changes.added' : 'register.changes.edited', describeMove(entry)),
-    );
+    const changes = pickChangedValues({ ...values, memberId });
+    if (isNew) {
+      await submitChange(
+        { action: 'addCashMove', registerId, entry },
+        t('register.changes.added', describeMove(entry)),
+      );
+    } else if (hasChanges(changes)) {
+      await submitChange(
+        { action: 'editCashMove', registerId, entry, changes },
+        t('register.changes.edited', describeMove(entry)),
+      );
+    } else {
+      onClose();
+    }
   });
 
   const deleteMove = () =>

@@ -14,7 +14,7 @@ import {
   PAYMENT_METHODS,
   PaymentMethodPicker,
 } from '../../components/money';
-import { useSubmit } from '../../forms';
+import { hasChanges, useChangedValues, useSubmit } from '../../forms';
 import { MOVEMENT_TILES } from './describeRegister';
 import { FormSheet } from './FormSheet';
 import { useRegisterChange } from './useRegisterChange';
@@ -34,6 +34,7 @@ interface ServiceRecordSheetProps {
 export function ServiceRecordSheet({ record, services, onClose }: ServiceRecordSheetProps) {
   const { t } = useTranslation();
   const submitChange = useRegisterChange(onClose);
+  const pickChangedValues = useChangedValues(record);
   const { registerId, serviceId, method } = record;
   const form = useForm({
     resolver: zodResolver(serviceRecordSchema),
@@ -51,11 +52,15 @@ export function ServiceRecordSheet({ record, services, onClose }: ServiceRecordS
     amount: formatMoney(entry.priceCents),
   });
 
-  const submitForm = useSubmit(form, (values) => {
+  const submitForm = useSubmit(form, async (values) => {
+    const changes = pickChangedValues(values);
+    if (!hasChanges(changes)) {
+      return onClose();
+    }
     const service = services.find(({ id }) => id === values.serviceId);
     const entry = { ...record, ...values, serviceName: service?.name ?? record.serviceName };
     return submitChange(
-      { action: 'editServiceRecord', registerId, entry },
+      { action: 'editServiceRecord', registerId, entry, changes },
       t('register.changes.edited', describeRecord(entry)),
     );
   });

@@ -16,7 +16,7 @@ import {
   parseColorHex,
   TimeZoneField,
 } from '../../components/business';
-import { useSubmit } from '../../forms';
+import { useChangedValues, useSubmit } from '../../forms';
 import { useAccount } from '../../hooks/useAccount';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ThemeProvider, useTheme } from '../../theme';
@@ -36,6 +36,7 @@ export function BusinessProfileScreen({ navigation }: StackScreenProps<'Business
   const [updateBusiness] = useUpdateBusinessMutation();
   const [uploadLogo] = useUploadLogoMutation();
   const [deleteLogo] = useDeleteLogoMutation();
+  const pickChangedValues = useChangedValues(business);
   const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: {
@@ -57,13 +58,13 @@ export function BusinessProfileScreen({ navigation }: StackScreenProps<'Business
     }
   }
 
-  const submitForm = useSubmit(form, async ({ logo, ...changes }) => {
+  const submitForm = useSubmit(form, async ({ logo, ...values }) => {
     if (logo === 'removed') {
       await deleteLogo().unwrap();
     } else if (logo !== 'unchanged') {
       await saveLogo(logo);
     }
-    await updateBusiness(changes).unwrap();
+    await updateBusiness(pickChangedValues(values)).unwrap();
     showToast({ title: t('common.saved'), tone: 'success' });
     navigation.goBack();
   });

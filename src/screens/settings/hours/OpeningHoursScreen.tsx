@@ -35,7 +35,10 @@ export function OpeningHoursScreen({ navigation }: StackScreenProps<'OpeningHour
   const closedWeekdays = getClosedWeekdays(shifts);
 
   const submitForm = useSubmit(form, async (values) => {
-    await updateBusiness({ openingHours: expandShifts(values.shifts) }).unwrap();
+    // Unchanged hours would overwrite another device's edit. A failed submit may have been applied.
+    if (isDirty || isSubmitted) {
+      await updateBusiness({ openingHours: expandShifts(values.shifts) }).unwrap();
+    }
     showToast({ title: t('common.saved'), tone: 'success' });
     navigation.goBack();
   });
