@@ -58,7 +58,10 @@ function useShowOnMount(sheetRef: RefObject<ActionSheetRef | null>, sheetKey: nu
   }, [sheetRef, sheetKey]);
 }
 
-/** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet ... />}`. */
+/**
+ * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet ... />}`. A rotation remounts
+ * `children` and `footer`, so keep their state in the component that renders the sheet.
+ */
 export function Sheet({
   title,
   subtitle,

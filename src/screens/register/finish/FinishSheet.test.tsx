@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import {
   advanceTime,
@@ -41,6 +42,12 @@ function selectHaircutInCash() {
   fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));
 }
 
+async function rotateDevice() {
+  const window = Dimensions.get('window');
+  act(() => Dimensions.set({ window: { ...window, width: window.height, height: window.width } }));
+  await advanceTime();
+}
+
 test('the booked service is selected with its price', async () => {
   await openFinishSheet({ bookedServiceId: 'beard' });
 
@@ -72,6 +79,26 @@ test('an emptied total stays a field after another step, while it is typed', asy
   await pressButton('Back');
 
   fireEvent.changeText(screen.getByLabelText('Total'), '3');
+
+  expect(screen.getByLabelText('Total')).toHaveDisplayValue('3');
+});
+
+test('a split payment with one method so far stays split after a rotation', async () => {
+  await openFinishSheet();
+  selectHaircutInCash();
+  await pressButton(/Split/);
+
+  await rotateDevice();
+
+  expect(screen.getByRole('checkbox', { name: 'Cash' })).toBeChecked();
+});
+
+test('a total being typed stays a field after a rotation', async () => {
+  await openFinishSheet({ services: [haircut] });
+  await pressButton(/Total R/);
+  fireEvent.changeText(screen.getByLabelText('Total'), '3');
+
+  await rotateDevice();
 
   expect(screen.getByLabelText('Total')).toHaveDisplayValue('3');
 });

@@ -49,6 +49,8 @@ export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): vo
   const form = usePaymentForm(services, ticket.bookedServiceId);
   const { errors, isSubmitting } = form.formState;
   const [isFreeOfCharge, setIsFreeOfCharge] = useState(false);
+  const [isSplit, setIsSplit] = useState(false);
+  const [isEditingTotal, setIsEditingTotal] = useState(false);
   const [pixAmountCents, setPixAmountCents] = useState<number | null>(null);
   const { isBusy, runGuarded } = useGuardedAction();
 
@@ -141,13 +143,18 @@ export function FinishSheet({ ticket, onClose }: { ticket: Ticket; onClose(): vo
             services={services}
             onSkipCharge={() => setIsFreeOfCharge(true)}
           />
-          <PaymentSection form={form} />
+          <PaymentSection form={form} isSplit={isSplit} onSplitChange={setIsSplit} />
         </>
       ),
       error: (errors.root ?? errors.services ?? errors.methods)?.message,
       footer: (
         <>
-          <TotalRow form={form} onShowPixCode={showPixCode} />
+          <TotalRow
+            form={form}
+            isEditing={isEditingTotal}
+            onEdit={() => setIsEditingTotal(true)}
+            onShowPixCode={showPixCode}
+          />
           {renderMainButton(t('finish.submit'), isSubmitting, submitPayment)}
         </>
       ),

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,14 +14,19 @@ import { spacing } from '../../../theme';
 import { SectionHeader } from './SectionHeader';
 import { toggleItem, type PaymentForm } from './usePaymentForm';
 
-export function PaymentSection({ form: { control } }: { form: PaymentForm }) {
+interface PaymentSectionProps {
+  form: PaymentForm;
+  isSplit: boolean;
+  onSplitChange(isSplit: boolean): void;
+}
+
+export function PaymentSection({ form: { control }, isSplit, onSplitChange }: PaymentSectionProps) {
   const { t } = useTranslation();
   const { value: methods, onChange: setMethods } = useController({
     control,
     name: 'methods',
   }).field;
   const [total, parts] = useWatch({ control, name: ['total', 'parts'] });
-  const [isSplit, setIsSplit] = useState(methods.length > 1);
 
   const partMethods = methods.slice(0, -1);
   const lastMethod = methods[methods.length - 1];
@@ -37,7 +41,7 @@ export function PaymentSection({ form: { control } }: { form: PaymentForm }) {
 
   function toggleSplit(): void {
     setMethods(methods.slice(0, 1));
-    setIsSplit(!isSplit);
+    onSplitChange(!isSplit);
   }
 
   return (

@@ -14,15 +14,18 @@ import type { PaymentForm } from './usePaymentForm';
 
 interface TotalRowProps {
   form: PaymentForm;
+  isEditing: boolean;
+  onEdit(): void;
   onShowPixCode(): void;
 }
 
-export function TotalRow({ form: { control }, onShowPixCode }: TotalRowProps) {
+export function TotalRow({ form: { control }, isEditing, onEdit, onShowPixCode }: TotalRowProps) {
   const { t } = useTranslation();
   const [total, methods] = useWatch({ control, name: ['total', 'methods'] });
   const PixButton = useIsNarrowScreen() ? IconButton : Button;
   const totalCents = parseAmount(total).cents;
-  const [isEditing, setIsEditing] = useState(totalCents === undefined);
+  // Only a press focuses the field. A remount must not open the keyboard or select the typed text.
+  const [wasEditingOnMount] = useState(isEditing);
 
   return (
     <View style={styles.row}>
@@ -32,14 +35,14 @@ export function TotalRow({ form: { control }, onShowPixCode }: TotalRowProps) {
             control={control}
             name="total"
             label={t('finish.total')}
-            autoFocus
+            autoFocus={!wasEditingOnMount}
             selectTextOnFocus
           />
         </View>
       ) : (
         <Touchable
           aria-label={t('finish.editTotal', { amount: formatMoney(totalCents) })}
-          onPress={() => setIsEditing(true)}
+          onPress={() => onEdit()}
         >
           <Text variant="hint" color="textSecondary">
             {t('finish.total')}
