@@ -4,6 +4,7 @@ import {
   describeRecentCall,
   findChosenQueue,
   getDestinationScale,
+  getRecentCallLayout,
   selectFeaturedQueue,
 } from './display';
 
@@ -40,6 +41,16 @@ test('a recent call names its service point before its queue', () => {
   const snapshot = { queues: [buildQueue('a'), buildQueue('b')] };
   const call = { queueName: 'Barba', servicePointName: 'Cadeira 2' };
   expect(describeRecentCall(snapshot, call)).toBe('Cadeira 2 · Barba');
+});
+
+test.each([
+  [9, true, { fontScale: 1, lineCount: 1 }],
+  [20, true, { fontScale: 0.7, lineCount: 1 }],
+  [40, true, { fontScale: 0.6, lineCount: 2 }],
+  [40, false, { fontScale: 0.6, lineCount: 3 }],
+])('a recent call with %i characters and isLandscape %s has %j', (length, isLandscape, layout) => {
+  const call = { servicePointName: 'a'.repeat(length) };
+  expect(getRecentCallLayout(call, isLandscape)).toEqual(layout);
 });
 
 describe('findChosenQueue', () => {

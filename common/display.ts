@@ -41,6 +41,24 @@ export function describeRecentCall(snapshot: TvSnapshot, call: TvCall): string {
   return joinDetails(call.servicePointName, getQueueLabel(snapshot, call.queueName));
 }
 
+/** `fullSizeLength` is the number of characters that fit one line of a recent call, unscaled. */
+const RECENT_CALL_LIMITS = {
+  landscape: { fullSizeLength: 14, maxLineCount: 2 },
+  portrait: { fullSizeLength: 9, maxLineCount: 3 },
+};
+/** At this scale, two lines have the height of one full-size row. */
+const MIN_RECENT_CALL_SCALE = 0.6;
+
+/** Fits the service point's name in its row: the font shrinks to a minimum, and then the text wraps. */
+export function getRecentCallLayout({ servicePointName }: TvCall, isLandscape: boolean) {
+  const { fullSizeLength, maxLineCount } =
+    RECENT_CALL_LIMITS[isLandscape ? 'landscape' : 'portrait'];
+  const singleLineScale = Math.min(1, fullSizeLength / (servicePointName?.length ?? 0));
+  return singleLineScale > MIN_RECENT_CALL_SCALE
+    ? { fontScale: singleLineScale, lineCount: 1 }
+    : { fontScale: MIN_RECENT_CALL_SCALE, lineCount: maxLineCount };
+}
+
 const FULL_SIZE_DESTINATION_LENGTH = 19;
 const MIN_DESTINATION_SCALE = 0.55;
 

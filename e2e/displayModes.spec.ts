@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { Schemas } from '../common/api/types';
 import {
   addTicket,
@@ -10,15 +8,9 @@ import {
   readPairingCode,
   recordSpeech,
   runManagementCommand,
+  startDisplayMode,
   test,
 } from './support';
-
-async function startMode(app: Page, rowLabel: RegExp): Promise<void> {
-  await openArea(app, 'TV and station');
-  await app.getByRole('button', { name: rowLabel }).click();
-  await app.getByLabel('4-digit PIN').fill('4821');
-  await app.getByRole('button', { name: 'Open', exact: true }).click();
-}
 
 test('the owner pairs a TV by its code, and revokes it', async ({ owner, openApp, openPage }) => {
   const [app, tv] = await Promise.all([openApp(owner), openPage('/tv')]);
@@ -44,7 +36,7 @@ test('TV mode announces a call once, in codes-only mode with no name', async ({
   await openArea(app, 'TV and station');
   await app.getByRole('switch', { name: 'Show codes only' }).click();
   await expect.poll(() => owner.api.get('/business')).toMatchObject({ displayCodesOnly: true });
-  await startMode(app, /Open as a TV panel/);
+  await startDisplayMode(app, /Open as a TV panel/);
   await expect(app.getByText('Welcome!')).toBeVisible();
   const sentences = await recordSpeech(app);
 
@@ -61,7 +53,7 @@ test('TV mode survives a restart, stops with the trial, and ends with its PIN', 
   openApp,
 }) => {
   const app = await openApp(owner);
-  await startMode(app, /Open as a TV panel/);
+  await startDisplayMode(app, /Open as a TV panel/);
   await expect(app.getByText('Welcome!')).toBeVisible();
 
   await app.reload();
@@ -81,7 +73,7 @@ test("an attendant's station mode issues a station ticket, and clears itself", a
   openApp,
 }) => {
   const app = await openApp(await createAttendant(owner));
-  await startMode(app, /Open as a station/);
+  await startDisplayMode(app, /Open as a station/);
   const nameField = app.getByLabel('Your name');
   await nameField.fill('Ana');
   await app.clock.install();

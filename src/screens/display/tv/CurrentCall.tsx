@@ -91,6 +91,6 @@ export function CurrentCall({ snapshot }: { snapshot: TvSnapshot }) {
 const styles = StyleSheet.create({
   hero: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   destination: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  name: { maxWidth: '45%' },
+  name: { flexShrink: 0, maxWidth: '45%' },
   servicePoint: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
-import { useContext } from 'react';
+import { Fragment, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
   describeRecentCall,
   getQueueLabel,
+  getRecentCallLayout,
   isPriorityCode,
   type TvQueue,
   type TvSnapshot,
@@ -97,16 +98,36 @@ export function Bookings({ snapshot, isInRow }: { snapshot: TvSnapshot; isInRow:
   );
 }
 
-export function RecentCalls({ snapshot }: { snapshot: TvSnapshot }) {
+interface RecentCallsProps {
+  snapshot: TvSnapshot;
+  isLandscape: boolean;
+}
+
+export function RecentCalls({ snapshot, isLandscape }: RecentCallsProps) {
   const { t } = useTranslation();
+  const unit = useContext(UnitContext);
   return (
-    <TvCard style={styles.fill}>
+    <TvCard style={[styles.recentCalls, { paddingVertical: 0.6 * unit }]}>
       <TvCardTitle title={t('display.tv.recentCalls')} />
-      {snapshot.recentCalls.map((call) => (
-        <TvText key={call.id} size={1.7} weight="500">
-          <TvText size={1.7}>{call.code}</TvText> {describeRecentCall(snapshot, call)}
-        </TvText>
-      ))}
+      {snapshot.recentCalls.map((call) => {
+        const { fontScale, lineCount } = getRecentCallLayout(call, isLandscape);
+        return (
+          <Fragment key={call.id}>
+            <Divider />
+            <View style={[styles.row, { gap: 0.5 * unit, minHeight: 2.4 * unit }]}>
+              <TvText size={1.7}>{call.code}</TvText>
+              <TvText
+                size={1.7 * fontScale}
+                weight="500"
+                numberOfLines={lineCount}
+                style={styles.fill}
+              >
+                {describeRecentCall(snapshot, call)}
+              </TvText>
+            </View>
+          </Fragment>
+        );
+      })}
       {snapshot.recentCalls.length === 0 && <EmptyText text={t('display.tv.noRecentCalls')} />}
     </TvCard>
   );
@@ -114,6 +135,7 @@ export function RecentCalls({ snapshot }: { snapshot: TvSnapshot }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  recentCalls: { flex: 1.2 },
   row: { flexDirection: 'row', alignItems: 'center' },
   empty: { margin: 'auto' },
 });

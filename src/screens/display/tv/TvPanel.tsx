@@ -81,8 +81,8 @@ export function TvPanel({ snapshot, isStale, onExit }: TvPanelProps) {
             </ContentScaleContext>
           )}
           {!isLandscape && lists}
-          <View style={[styles.row, spacing, { height: 10.8 * unit }]}>
-            <RecentCalls snapshot={snapshot} />
+          <View style={[styles.row, spacing, { minHeight: 10.8 * unit }]}>
+            <RecentCalls snapshot={snapshot} isLandscape={isLandscape} />
             {queue && <JoinCard snapshot={snapshot} queue={queue} />}
           </View>
         </View>

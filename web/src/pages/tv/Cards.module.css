@@ -67,15 +67,36 @@
   color: var(--booking);
 }
 
+.recent {
+  padding: 0.8em 1.1em;
+}
+
 .recent .row {
-  border: 0;
+  display: flex;
+  align-items: center;
   font-size: 1.6em;
   font-weight: 500;
-  line-height: 1.35;
+  line-height: 1.45;
 }
 
 .recent b {
+  flex-shrink: 0;
   min-width: 2.9em;
+  margin-right: 0.25em;
+}
+
+.singleLineText {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.wrappedText {
+  display: -webkit-box;
+  overflow: hidden;
+  line-height: 1.15;
+  white-space: normal;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: var(--line-count);
 }
 
 .empty {

@@ -1,7 +1,9 @@
 import {
   describeRecentCall,
   getQueueLabel,
+  getRecentCallLayout,
   isPriorityCode,
+  type TvCall,
   type TvQueue,
   type TvSnapshot,
 } from '../../../../common/display';
@@ -50,15 +52,28 @@ export function Bookings({ snapshot }: { snapshot: TvSnapshot }) {
   );
 }
 
+function RecentCall({ snapshot, call }: { snapshot: TvSnapshot; call: TvCall }) {
+  const { fontScale, lineCount } = getRecentCallLayout(call, innerWidth > innerHeight);
+  return (
+    <li class={styles.row}>
+      <b>{call.code}</b>{' '}
+      <span
+        class={lineCount > 1 ? styles.wrappedText : styles.singleLineText}
+        style={{ fontSize: `${fontScale}em`, '--line-count': lineCount }}
+      >
+        {describeRecentCall(snapshot, call)}
+      </span>
+    </li>
+  );
+}
+
 export function RecentCalls({ snapshot }: { snapshot: TvSnapshot }) {
   return (
     <section class={`${styles.card} ${styles.recent}`}>
       <h2 class={styles.title}>{messages.recentCalls}</h2>
       <ol class={styles.list} aria-label={messages.recentCalls}>
         {snapshot.recentCalls.map((call) => (
-          <li key={call.id} class={styles.row}>
-            <b>{call.code}</b> {describeRecentCall(snapshot, call)}
-          </li>
+          <RecentCall key={call.id} snapshot={snapshot} call={call} />
         ))}
       </ol>
       {snapshot.recentCalls.length === 0 && <p class={styles.empty}>{messages.noRecentCalls}</p>}

@@ -89,7 +89,7 @@
       'header' auto
       'stage' minmax(0, 1fr)
       'side' 25em
-      'footer' 10.8em
+      'footer' minmax(10.8em, auto)
       / minmax(0, 1fr);
     font-size: 2.222vw;
   }
@@ -100,7 +100,7 @@
   }
 
   .footer {
-    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+    grid-template-columns: minmax(0, 9fr) minmax(0, 11fr);
   }
 }
 
