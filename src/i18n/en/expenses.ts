@@ -15,7 +15,11 @@ export const expenses: Translation<typeof source> = {
     left: 'Left for the month',
     in: 'In',
     out: 'Out',
-    formula: 'In {{takings}} −\u00a0business\u00a0{{business}} −\u00a0personal\u00a0{{personal}}',
+    formula: {
+      takings: 'In {{amount}}',
+      business: '−\u00a0business\u00a0{{amount}}',
+      personal: '−\u00a0personal\u00a0{{amount}}',
+    },
     registerOff: 'Turn on the register to count takings',
   },
   empty: {

@@ -12,7 +12,11 @@ export const expenses = {
     left: 'Saldo do mês',
     in: 'Entrou',
     out: 'Saiu',
-    formula: 'Entrou {{takings}} −\u00a0negócio\u00a0{{business}} −\u00a0pessoal\u00a0{{personal}}',
+    formula: {
+      takings: 'Entrou {{amount}}',
+      business: '−\u00a0negócio\u00a0{{amount}}',
+      personal: '−\u00a0pessoal\u00a0{{amount}}',
+    },
     registerOff: 'Ligue o caixa para contar as entradas',
   },
   empty: {

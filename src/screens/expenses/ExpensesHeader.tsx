@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAmount, formatMoney } from '../../../common/money';
+import { formatMoney } from '../../../common/money';
 import type { MonthSummary } from '../../api/expenses';
 import { Header, Pill, Text } from '../../components';
 import { MonthStepper } from '../../components/MonthStepper';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing, typography } from '../../theme';
+import { describeMonthFormula } from './describeMonthFormula';
 
 interface ExpensesHeaderProps {
   month: string;
@@ -23,13 +24,6 @@ export function ExpensesHeader({
 }: ExpensesHeaderProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const formula =
-    summary &&
-    t('expenses.summary.formula', {
-      takings: formatAmount(summary.inCents),
-      business: formatAmount(summary.businessOutCents),
-      personal: formatAmount(summary.personalOutCents),
-    });
   return (
     <Header
       leading="menu"
@@ -56,7 +50,7 @@ export function ExpensesHeader({
           {summary ? formatMoney(summary.leftCents) : '—'}
         </Text>
         <Text variant="hint" color="onHeader" style={styles.formula}>
-          {formula}
+          {summary && describeMonthFormula(summary, t)}
         </Text>
       </View>
     </Header>
