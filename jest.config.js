@@ -14,6 +14,7 @@ const untranspiledPackages = [
 /** @type {import('jest').Config} */
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/dev/jest/environment.js',
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['<rootDir>'],
   testMatch: ['<rootDir>/{src,common,dev,web,scripts}/**/*.test.{ts,tsx}'],
