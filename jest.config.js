@@ -14,8 +14,9 @@ const untranspiledPackages = [
 /** @type {import('jest').Config} */
 module.exports = {
   preset: '@react-native/jest-preset',
-  testEnvironment: '<rootDir>/dev/jest/environment.js',
   resolver: 'react-native-reanimated/jest/resolver.js',
+  // A worker with gigabytes of garbage takes longer to exit than Jest waits for it.
+  workerIdleMemoryLimit: '700MB',
   roots: ['<rootDir>'],
   testMatch: ['<rootDir>/{src,common,dev,web,scripts}/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(server|android|ios)/'],
