@@ -89,6 +89,26 @@ test('calling again alerts the open page a second time', async ({ owner, openPag
   await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration', 'vibration']);
 });
 
+test('correcting a called ticket does not alert the open page', async ({ owner, openPage }) => {
+  const page = await openPage(await joinAtPosition(owner, 0));
+  await expect(page.getByText("You're next")).toBeVisible();
+  await page.evaluate(() => {
+    window.alerts = [];
+    navigator.vibrate = () => window.alerts.push('vibration');
+  });
+  const ticket = await callNextTicket(owner);
+  await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration']);
+
+  await owner.api.patch(`/tickets/${ticket.id}`, { name: 'Bia' });
+  // Two later changes on screen show that the correction's effects have run.
+  for (const name of ['Mesa 1', 'Mesa 2']) {
+    await owner.api.patch(`/service-points/${owner.servicePoint.id}`, { name });
+    await expect(page.getByRole('alert')).toContainText(name);
+  }
+
+  expect(await page.evaluate(() => window.alerts)).toEqual(['vibration']);
+});
+
 for (const [browserName, userAgent, expectedText] of [
   ['an iPhone tab', IPHONE_USER_AGENT, 'Add to Home Screen'],
   [

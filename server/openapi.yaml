@@ -4553,6 +4553,9 @@ components:
         servicePointName:
           type: string
           nullable: true
+        callCount:
+          type: integer
+          description: Rises with each call and recall.
         version:
           type: integer
           description: Rises with each change, a recall included.
@@ -4573,6 +4576,7 @@ components:
           format: date-time
           nullable: true
       required:
+      - callCount
       - calledAt
       - code
       - estimate
@@ -5088,10 +5092,14 @@ components:
         servicePointName:
           type: string
           nullable: true
+        callCount:
+          type: integer
+          description: Rises with each call and recall.
         version:
           type: integer
           description: Rises with each change, a recall included.
       required:
+      - callCount
       - calledAt
       - code
       - estimate

@@ -107,6 +107,8 @@ class Ticket(BaseModel):
     near_notified = models.BooleanField(default=False)
     # Set by a call or a recall, and cleared once the "your turn" notice has been sent.
     call_notice_pending = models.BooleanField(default=False)
+    # Calls and recalls.
+    call_count = models.PositiveIntegerField(default=0, db_default=0)
     version = models.PositiveIntegerField(default=1)
     updated_at = models.DateTimeField(default=timezone.now)
 

@@ -34,12 +34,14 @@ class PublicTicketSerializer(RowSerializer):
     estimate = WaitEstimateSerializer(allow_null=True)
     called_at = serializers.DateTimeField(allow_null=True)
     service_point_name = serializers.CharField(source="service_point.name", allow_null=True)
+    call_count = serializers.IntegerField(help_text="Rises with each call and recall.")
     version = serializers.IntegerField(help_text="Rises with each change, a recall included.")
 
 
 class TicketSerializer(PublicTicketSerializer):
     """A ticket as staff see it. `estimate` is set only in lists and snapshots."""
 
+    call_count = None  # type: ignore[assignment]
     queue_id = serializers.UUIDField()
     name = serializers.CharField()
     phone = serializers.CharField(allow_null=True)

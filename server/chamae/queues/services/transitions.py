@@ -45,7 +45,9 @@ def recall_ticket(
 ) -> Ticket:
     ticket = lock_ticket(business, ticket_id, expected_version)
     _require_state(ticket, [TicketState.CALLED])
-    return save_ticket_change(ticket, EventType.RECALL, call_notice_pending=True)
+    return save_ticket_change(
+        ticket, EventType.RECALL, call_count=ticket.call_count + 1, call_notice_pending=True
+    )
 
 
 @transaction.atomic
@@ -156,6 +158,7 @@ def _save_call(ticket: Ticket, member: Member, service_point: ServicePoint) -> T
         called_at=timezone.now(),
         service_point=service_point,
         attendant=member,
+        call_count=ticket.call_count + 1,
         call_notice_pending=True,
     )
 

@@ -41,7 +41,7 @@ interface TicketViewProps {
 function TicketView({ ticket, queue, stream, onChange }: TicketViewProps) {
   const { state, notifyToken } = ticket;
   const stage = getTurnStage(ticket, queue.business.nearTurnThreshold);
-  useTurnAlert(stage, ticket.version);
+  useTurnAlert(stage, ticket.callCount);
 
   useEffect(() => {
     if (stage !== TurnStage.Finished) {

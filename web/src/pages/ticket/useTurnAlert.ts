@@ -23,19 +23,19 @@ export function playAlert(): void {
 
 /**
  * Plays the sound and vibrates when the ticket advances to `Near` or `Called`, and on a recall,
- * which raises the `version` of a called ticket.
+ * which raises the `callCount` of a called ticket.
  */
-export function useTurnAlert(stage: TurnStage, version: number): void {
-  const previous = useRef({ stage, version });
+export function useTurnAlert(stage: TurnStage, callCount: number): void {
+  const previous = useRef({ stage, callCount });
 
   useEffect(() => {
     const hasAdvanced = stage > previous.current.stage && stage !== TurnStage.Finished;
     const isStillCalled = stage === TurnStage.Called && previous.current.stage === stage;
-    if (hasAdvanced || (isStillCalled && version > previous.current.version)) {
+    if (hasAdvanced || (isStillCalled && callCount > previous.current.callCount)) {
       playAlert();
     }
-    previous.current = { stage, version };
-  }, [stage, version]);
+    previous.current = { stage, callCount };
+  }, [stage, callCount]);
 
   useEffect(() => {
     // Safari lets an element play later only if it was loaded during a user gesture.
