@@ -11,7 +11,7 @@ from django.db.models.functions import Greatest
 from chamae.appointments.models import Appointment
 from chamae.businesses.models import Business
 from chamae.businesses.schedule import ONE_DAY
-from chamae.queues.models import Ticket, TicketState
+from chamae.queues.models import Ticket, TicketSource, TicketState
 from chamae.registers.models import ServiceRecord
 
 HISTORY_PAGE_SPAN = timedelta(days=30)
@@ -132,7 +132,9 @@ def _count_served_by_service(served_tickets: QuerySet[Ticket]) -> list[ServedCou
     columns = ("ticket_id", "service_id", "service__name")
     recorded = set(ServiceRecord.objects.filter(ticket__in=served_tickets).values_list(*columns))
     recorded_ticket_ids = {ticket_id for ticket_id, _, _ in recorded}
-    booked = Appointment.objects.filter(ticket__in=served_tickets).values_list(*columns)
+    # With all of the day's tickets to match, PostgreSQL may scan every appointment instead.
+    booking_tickets = served_tickets.filter(source=TicketSource.BOOKING)
+    booked = Appointment.objects.filter(ticket__in=booking_tickets).values_list(*columns)
     rows = [*recorded, *(row for row in booked if row[0] not in recorded_ticket_ids)]
     return _rank_counts(Counter((service_id, name) for _, service_id, name in rows))
 
