@@ -1,4 +1,4 @@
-"""Output serialization for the routes that run on every ticket change."""
+"""Serialization for the routes that run on every ticket change."""
 
 from collections.abc import Callable
 from datetime import UTC
@@ -40,9 +40,19 @@ def serialize_instance(serializer_class: type[Serializer[Any]], instance: Any) -
     return _get_shared_serializer(serializer_class).to_representation(instance)
 
 
+def validate_data(
+    serializer_class: type[Serializer[Any]], data: Any, *, partial: bool = False
+) -> dict[str, Any]:
+    """Return the validated data or raise ValidationError, with no deep copy of the fields."""
+    return dict(_get_shared_serializer(serializer_class, partial).run_validation(data))
+
+
 @cache
-def _get_shared_serializer(serializer_class: type[Serializer[Any]]) -> Serializer[Any]:
-    return serializer_class()
+def _get_shared_serializer(
+    serializer_class: type[Serializer[Any]], partial: bool = False
+) -> Serializer[Any]:
+    """All requests and threads use this one instance, so its class must keep no state on it."""
+    return serializer_class(partial=partial)
 
 
 def _select_getter(field: AnyField) -> Callable[[Any], Any]:

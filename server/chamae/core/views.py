@@ -13,6 +13,7 @@ from rest_framework.views import APIView
 
 from chamae.core.database import database_outage
 from chamae.core.errors import LengthRequiredError, RequestTooLargeError, ServiceUnavailableError
+from chamae.core.serializers import validate_data
 
 
 class ApiView(APIView):
@@ -57,16 +58,11 @@ def _check_body_headers(request: Request) -> None:
 
 def parse_body(request: Request, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
     """Return the validated JSON body. In a PATCH request, every field is optional."""
-    return _validate(serializer_class(data=request.data, partial=request.method == "PATCH"))
+    return validate_data(serializer_class, request.data, partial=request.method == "PATCH")
 
 
 def parse_query(request: Request, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
-    return _validate(serializer_class(data=underscoreize(request.query_params.dict())))
-
-
-def _validate(serializer: Serializer[Any]) -> dict[str, Any]:
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return validate_data(serializer_class, underscoreize(request.query_params.dict()))
 
 
 @never_cache

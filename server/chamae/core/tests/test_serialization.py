@@ -1,11 +1,12 @@
 from datetime import UTC, datetime
 from types import SimpleNamespace
 
+import pytest
 from django.db import connection
 from rest_framework import serializers
 
 from chamae.core.renderers import CamelCaseRenderer
-from chamae.core.serializers import RowSerializer, serialize_instance
+from chamae.core.serializers import RowSerializer, serialize_instance, validate_data
 
 
 class ExampleSerializer(RowSerializer):
@@ -28,6 +29,22 @@ def test_row_with_no_relation_nulls_nullable_fields_and_omits_optional_ones():
     row = SimpleNamespace(count=None, owner=None)
 
     assert serialize_instance(ExampleSerializer, row) == {"count": None, "owner_name": None}
+
+
+class NameSerializer(serializers.Serializer):
+    name = serializers.CharField()
+
+
+def test_partial_validation_leaves_fields_required_for_the_next_caller():
+    validate_data(NameSerializer, {}, partial=True)
+
+    with pytest.raises(serializers.ValidationError, match="required"):
+        validate_data(NameSerializer, {})
+
+
+def test_null_data_is_refused():
+    with pytest.raises(serializers.ValidationError, match="null"):
+        validate_data(NameSerializer, None)
 
 
 def test_renderer_camelizes_nested_keys_and_no_values():
