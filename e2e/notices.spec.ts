@@ -13,6 +13,19 @@ async function joinAtPosition(owner, position) {
   return `/t/${notifyToken}`;
 }
 
+/** Returns a called ticket and its page, whose `window.alerts` holds the call's vibration. */
+async function openCalledTicket(owner, openPage) {
+  const page = await openPage(await joinAtPosition(owner, 0));
+  await expect(page.getByText("You're next")).toBeVisible();
+  await page.evaluate(() => {
+    window.alerts = [];
+    navigator.vibrate = () => window.alerts.push('vibration');
+  });
+  const ticket = await callNextTicket(owner);
+  await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration']);
+  return { page, ticket };
+}
+
 test('a customer who has closed the page gets both notices in Portuguese', async ({
   owner,
   openPushPage,
@@ -75,14 +88,7 @@ test('with the permission denied, the open page plays a sound and vibrates', asy
 });
 
 test('calling again alerts the open page a second time', async ({ owner, openPage }) => {
-  const page = await openPage(await joinAtPosition(owner, 0));
-  await expect(page.getByText("You're next")).toBeVisible();
-  await page.evaluate(() => {
-    window.alerts = [];
-    navigator.vibrate = () => window.alerts.push('vibration');
-  });
-  const ticket = await callNextTicket(owner);
-  await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration']);
+  const { page, ticket } = await openCalledTicket(owner, openPage);
 
   await owner.api.post(`/tickets/${ticket.id}/recall`, {});
 
@@ -90,14 +96,7 @@ test('calling again alerts the open page a second time', async ({ owner, openPag
 });
 
 test('correcting a called ticket does not alert the open page', async ({ owner, openPage }) => {
-  const page = await openPage(await joinAtPosition(owner, 0));
-  await expect(page.getByText("You're next")).toBeVisible();
-  await page.evaluate(() => {
-    window.alerts = [];
-    navigator.vibrate = () => window.alerts.push('vibration');
-  });
-  const ticket = await callNextTicket(owner);
-  await expect.poll(() => page.evaluate(() => window.alerts)).toEqual(['vibration']);
+  const { page, ticket } = await openCalledTicket(owner, openPage);
 
   await owner.api.patch(`/tickets/${ticket.id}`, { name: 'Bia' });
   // Two later changes on screen show that the correction's effects have run.

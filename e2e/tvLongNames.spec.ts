@@ -30,6 +30,11 @@ async function callAtLongNamedPoints(owner: Owner): Promise<void> {
   }
 }
 
+async function startTvMode(app: Page) {
+  await startDisplayMode(app, /Open as a TV panel/);
+  await expect(app.getByText('Recent calls')).toBeVisible();
+}
+
 async function expectUnclippedNames(page: Page, viewport: { width: number; height: number }) {
   await page.setViewportSize(viewport);
   for (const name of LONG_NAMES) {
@@ -58,8 +63,7 @@ test('TV mode shows the called name whole beside a long service point name', asy
   await callAtLongNamedPoints(owner);
   const app = await openApp(owner);
 
-  await startDisplayMode(app, /Open as a TV panel/);
-  await expect(app.getByText('Recent calls')).toBeVisible();
+  await startTvMode(app);
 
   expect(await readUnclippedText(app.getByText('Maximiliano'))).toBe('Maximiliano');
 });
@@ -71,8 +75,7 @@ test('TV mode shows long service point names whole in the recent calls', async (
   await callAtLongNamedPoints(owner);
   const app = await openApp(owner);
 
-  await startDisplayMode(app, /Open as a TV panel/);
-  await expect(app.getByText('Recent calls')).toBeVisible();
+  await startTvMode(app);
 
   await expectUnclippedNames(app, { width: 1024, height: 768 });
   await expectUnclippedNames(app, { width: 768, height: 1024 });
